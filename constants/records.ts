@@ -1,0 +1,53 @@
+export const PROFILE_KINDS = [
+  'self',
+  'partner',
+  'child',
+  'parent',
+  'friend',
+  'pet',
+  'other',
+] as const;
+export type ProfileKind = (typeof PROFILE_KINDS)[number];
+
+export const SELF_PROFILE_ID = 'self';
+
+export const ITEM_TYPES = ['tops', 'bottoms', 'shoes', 'ring', 'glasses', 'bra', 'other'] as const;
+export type ItemType = (typeof ITEM_TYPES)[number];
+
+/** Ordered from tightest to loosest. */
+export const FITS = [
+  'tooTight',
+  'slightlyTight',
+  'justRight',
+  'slightlyLoose',
+  'tooLoose',
+] as const;
+export type Fit = (typeof FITS)[number];
+
+export const CUT_TENDENCIES = ['runsSmall', 'trueToSize', 'runsLarge'] as const;
+export type CutTendency = (typeof CUT_TENDENCIES)[number];
+
+export const STYLE_CATEGORIES = ['haircut', 'colour', 'perm', 'nails', 'lashes', 'outfit'] as const;
+export type StyleCategory = (typeof STYLE_CATEGORIES)[number];
+
+/** The kinds of brand and styling record that a scenario can list. */
+export const RECORD_TYPES = [...ITEM_TYPES, ...STYLE_CATEGORIES] as const;
+export type RecordType = (typeof RECORD_TYPES)[number];
+
+export const PREFERENCE_CATEGORIES = ['allergy', 'drink', 'food', 'gift', 'other'] as const;
+export type PreferenceCategory = (typeof PREFERENCE_CATEGORIES)[number];
+
+export const DETAIL_KEYS = [
+  'name',
+  'phone',
+  'address',
+  'birthday',
+  'bloodType',
+  'emergencyContact',
+  'other',
+] as const;
+export type DetailKey = (typeof DETAIL_KEYS)[number];
+
+/** How long before its expiry a document is flagged. */
+export const NOTICE_PERIODS = ['60days', '6months', '9months'] as const;
+export type NoticePeriod = (typeof NOTICE_PERIODS)[number];
