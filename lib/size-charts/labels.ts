@@ -23,6 +23,11 @@ export function normalizeLabel(label: string): string {
     : normalizedLabel;
 }
 
+/** Equals normalizeLabel for a chart's own labels, without a Unicode normalisation per row. */
+export function normalizeChartLabel(label: string): string {
+  return label.replace('½', '.5').replace('–', '-');
+}
+
 /** normalizeLabel, after removing a leading name of system. Another system's name is kept. */
 export function normalizeTypedLabel(label: string, system: SizeSystem): string {
   const normalizedLabel = normalizeLabel(label);

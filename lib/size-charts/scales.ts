@@ -1,4 +1,4 @@
-import { normalizeLabel } from '@/lib/size-charts/labels';
+import { normalizeChartLabel } from '@/lib/size-charts/labels';
 
 /** Absorbs floating-point error at a boundary, such as that of a length typed in inches. */
 const EPSILON_MM = 1e-6;
@@ -96,7 +96,7 @@ export function findScaleLabel(scale: Scale, lengthMm: number | undefined): stri
 /** A child's marker (10C, 3–4Y) may be omitted where only one size has that number. */
 export function findScaleLength(scale: Scale, normalizedLabel: string): number | null {
   const [size, ...otherSizes] = scale.sizes.filter(({ label }) => {
-    const chartLabel = normalizeLabel(label);
+    const chartLabel = normalizeChartLabel(label);
     return [chartLabel, chartLabel.replace(/(\d)[CY]$/, '$1')].includes(normalizedLabel);
   });
   return size && otherSizes.length === 0 ? size.lengthMm : null;
