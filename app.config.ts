@@ -5,6 +5,7 @@ import zhHant from './assets/locales/zh-Hant.json';
 
 const APPLICATION_ID = 'app.fitfolio';
 const HERO_COLORS = { light: '#C2410C', dark: '#7C2D12' };
+const ACCENT_COLORS = { light: '#B93C0B', dark: '#FFA574' };
 const LOCALES = { en, 'zh-Hant': zhHant };
 
 const config: ExpoConfig = {
@@ -46,6 +47,7 @@ const config: ExpoConfig = {
     './plugins/with-local-only.ts',
     './plugins/with-debug-internet.ts',
     './plugins/with-android-widget.ts',
+    ['./plugins/with-accent-color.ts', ACCENT_COLORS],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
     [

@@ -18,8 +18,8 @@ const TICK_COUNT = 9;
 // Android keeps only the central 66/108 of an adaptive icon, and 2/3 of a splash icon.
 const IMAGES = [
   { name: 'icon', size: 1024, svg: drawBackground(0) + drawMark(1, 0.6) },
-  { name: 'adaptive-icon', size: 1024, svg: drawMark(0.64, 0.6) },
-  { name: 'monochrome-icon', size: 1024, svg: drawMark(0.64, 1) },
+  { name: 'adaptive-icon', size: 1024, svg: drawMark(0.66, 0.6) },
+  { name: 'monochrome-icon', size: 1024, svg: drawMark(0.66, 1) },
   { name: 'splash-icon', size: 1024, svg: drawMark(0.9, 0.6) },
   { name: 'favicon', size: 48, svg: drawBackground(22) + drawMark(1.15, 0.6) },
 ];
@@ -35,14 +35,14 @@ function drawBackground(cornerRadius) {
 
 function drawTick(index) {
   const height = index % 4 === 0 ? 10 : 5.5;
-  return `<rect x="${22 + index * 6.7}" y="${78 - height}" width="2.4" height="${height}" rx="1.2" />`;
+  return `<rect x="${22 + index * 6.7}" y="${80 - height}" width="2.4" height="${height}" rx="1.2" />`;
 }
 
 function drawMark(scale, tickOpacity) {
   const ticks = Array.from({ length: TICK_COUNT }, (_, index) => drawTick(index));
   return `
     <g fill="white" transform="translate(50 50) scale(${scale}) translate(-50 -50)">
-      <text x="50" y="71" font-family="icons" font-size="67" text-anchor="middle">
+      <text x="50" y="65" font-family="icons" font-size="67" text-anchor="middle">
         &#${GLYPH_MAP['tape-measure']};
       </text>
       <g opacity="${tickOpacity}">${ticks.join('')}</g>

@@ -1,0 +1,3 @@
+import type { ScreenProtection } from '@/services/app-services';
+
+export function createScreenProtection(): ScreenProtection;

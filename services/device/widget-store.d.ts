@@ -1,0 +1,3 @@
+import type { WidgetStore } from '@/services/app-services';
+
+export const widgetStore: WidgetStore;
