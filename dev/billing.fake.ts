@@ -17,6 +17,7 @@ export type FakeBilling = Billing & {
   entitlement: Entitlement;
   /** An earlier subscription, which getEntitlement reports only after restore. */
   restorablePlanId: PlanId | null;
+  onEntitlementChange?: (entitlement: Entitlement) => void;
   getBehaviour: () => BillingBehaviour;
   /**
    * `delay` keeps calls pending until another behaviour is set, which then decides their result.
@@ -44,10 +45,12 @@ export function createFakeBilling(): FakeBilling {
     subscribe(planId = 'monthly') {
       const expiresAt = addMonths(new Date(), PLAN_MONTH_COUNTS[planId]).toISOString();
       billing.entitlement = { premiumActive: true, expiresAt };
+      billing.onEntitlementChange?.(billing.entitlement);
     },
     expire() {
       billing.entitlement = { premiumActive: false, expiresAt: new Date().toISOString() };
       billing.restorablePlanId = null;
+      billing.onEntitlementChange?.(billing.entitlement);
     },
     async getPlans() {
       await simulateRequest({ isRefusable: false });
