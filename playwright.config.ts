@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { env } from 'node:process';
 
 import { defineConfig, type Project } from '@playwright/test';
 
@@ -8,7 +9,7 @@ import type { VariantMetadata } from '@/tests/e2e/support/variant-metadata';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const { PATH = '', CHROMIUM_PATH }: Record<string, string | undefined> = process.env;
+  const { PATH = '', CHROMIUM_PATH }: Record<string, string | undefined> = env;
   const directories = PATH.split(path.delimiter);
   const candidates = CHROMIUM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
@@ -37,7 +38,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: 2,
-  forbidOnly: Boolean(process.env.CI),
+  forbidOnly: Boolean(env.CI),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
