@@ -127,9 +127,11 @@ function renderSizesWidget(props: SizesWidgetProps, environment: WidgetEnvironme
   }
 
   function renderLockScreenWidget(): ReactElement {
+    const columnCount = rows.length > 2 ? 2 : 1;
+    const valueSize = rows.length > 1 ? 14 : 24;
     return (
       <VStack alignment="leading" spacing={0} modifiers={[containerBackground('clear', 'widget')]}>
-        {rows.length === 0 ? renderEmptyState(17) : renderGrid(2, 11, rows.length > 2 ? 14 : 22)}
+        {rows.length === 0 ? renderEmptyState(17) : renderGrid(columnCount, 11, valueSize)}
       </VStack>
     );
   }

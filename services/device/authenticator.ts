@@ -8,6 +8,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { AuthenticationResult, Authenticator } from '@/services/app-services';
+import { logError } from '@/services/logging';
 
 export function createAuthenticator(): Authenticator {
   let pendingResult: Promise<AuthenticationResult> | null = null;
@@ -46,6 +47,6 @@ function mapError(error: LocalAuthenticationError): AuthenticationResult {
 }
 
 function reportFailure(error: unknown): AuthenticationResult {
-  console.error('Local authentication rejected', error);
+  logError('authenticate', error);
   return 'failed';
 }

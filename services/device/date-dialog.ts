@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 
 import type { DatePickerProps } from '@/services/app-services';
 import { formatPickerDate, parsePickerDates } from '@/services/device/picker-dates';
+import { logError } from '@/services/logging';
 
 /**
  * Opens Android's date dialog, which takes its colours from plugins/with-accent-color.ts.
@@ -41,5 +42,5 @@ export function openDateDialog(props: DatePickerProps): () => void {
 }
 
 function reportError(error: unknown): void {
-  console.error('Android date dialog failed', error);
+  logError('DateTimePickerAndroid', error);
 }

@@ -1,0 +1,6 @@
+import { unavailableBilling } from '@/services/device/unavailable-billing';
+import { BillingError } from '@/services/errors';
+
+it.each(Object.entries(unavailableBilling))('%s rejects as unavailable', async (_name, method) => {
+  await expect(method('monthly')).rejects.toStrictEqual(new BillingError('unavailable'));
+});
