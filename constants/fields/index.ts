@@ -30,7 +30,7 @@ export const MEASUREMENT_FIELDS: Record<MeasurementKey, MeasurementField> = {
   ...textFields,
 };
 
-/** The field catalogue, in display order. A field's label is `fields.labels.<key>`. */
+/** The field catalogue, in display order. getFieldLabel gives a field's label. */
 export const FIELDS: Record<FieldKey, Field> = {
   ...MEASUREMENT_FIELDS,
   ...PREFERENCE_FIELDS,

@@ -1,0 +1,18 @@
+/** Folds case, accents and character width. SQLite's own LIKE and lower() fold ASCII only. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'");
+}
+
+/** The value of a row's searchText column. */
+export function buildSearchText(values: (string | null)[]): string {
+  return normalizeSearchText(values.filter(Boolean).join('\n'));
+}
+
+/** Equal for names that differ only in case, accents, width or spacing. */
+export function getNameKey(name: string): string {
+  return normalizeSearchText(name).replace(/\s+/g, ' ').trim();
+}

@@ -1,0 +1,19 @@
+import { SIZE_FIELDS, type SizeScale } from '@/constants/fields';
+import type { ItemType } from '@/constants/records';
+import type { SizeSystem, SizingGroup } from '@/constants/sizes';
+import { findSizeKey } from '@/lib/fields';
+
+export function getItemSizeScale(itemType: ItemType, system: SizeSystem | null): SizeScale {
+  if (system === null || itemType === 'glasses' || itemType === 'other') return 'shared';
+  const sizeKey = findSizeKey(itemType, system);
+  return sizeKey ? SIZE_FIELDS[sizeKey].scale : 'shared';
+}
+
+/** The group to store with a size: null wherever it does not change the label's meaning. */
+export function getStoredSizingGroup(
+  scale: SizeScale,
+  sizingGroup: SizingGroup | null,
+): SizingGroup | null {
+  if (scale === 'byGroup') return sizingGroup;
+  return scale === 'byAge' && sizingGroup === 'child' ? sizingGroup : null;
+}
