@@ -22,3 +22,17 @@ export class PremiumRequiredError extends Error {
     this.name = 'PremiumRequiredError';
   }
 }
+
+export class NewerDatabaseError extends Error {
+  constructor(storedVersion: number, supportedVersion: number) {
+    super(`Database user_version=${storedVersion} exceeds supportedVersion=${supportedVersion}`);
+    this.name = 'NewerDatabaseError';
+  }
+}
+
+export class DuplicateDateError extends Error {
+  constructor(fieldKey: string, measuredAt: string) {
+    super(`A measurement already exists: fieldKey=${fieldKey}, measuredAt=${measuredAt}`);
+    this.name = 'DuplicateDateError';
+  }
+}

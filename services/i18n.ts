@@ -1,0 +1,24 @@
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from '@/constants/locales/en';
+import { enUs } from '@/constants/locales/en-us';
+import type { Language } from '@/lib/language';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  // With bundled resources and initAsync off, init completes before it returns.
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    initAsync: false,
+    resources: { en: { translation: en }, 'en-US': { translation: enUs } },
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
