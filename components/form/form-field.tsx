@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { SPACING } from '@/constants/theme';
+
+type FormFieldProps = PropsWithChildren<{ label?: string; hint?: string; errorMessage?: string }>;
+
+/** A control with its label above, and its error or hint below. */
+export function FormField({ label, hint, errorMessage, children }: FormFieldProps): ReactNode {
+  return (
+    <View style={styles.field}>
+      {label !== undefined && <AppText variant="label">{label}</AppText>}
+      {children}
+      {errorMessage === undefined ? (
+        hint !== undefined && <AppText variant="caption">{hint}</AppText>
+      ) : (
+        <AppText variant="caption" color="red" aria-live="polite">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+});

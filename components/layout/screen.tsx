@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenFooter } from '@/components/layout/screen-footer';
+import { ScreenHeader, type ScreenHeaderProps } from '@/components/layout/screen-header';
+import { useTheme } from '@/providers/theme-provider';
+
+type ScreenProps = PropsWithChildren<
+  ScreenHeaderProps & {
+    footer?: ReactNode;
+    /** children is a FormContent, which draws its own footer down to the bottom edge. */
+    isForm?: boolean;
+  }
+>;
+
+/** The frame of a screen. children is a ScrollContent, a PagedList or a QueryContent around one. */
+export function Screen({ footer, isForm, children, ...headerProps }: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = footer || isForm || headerProps.isTab ? 0 : insets.bottom;
+
+  return (
+    <View style={[styles.fill, { paddingBottom, backgroundColor: colors.background }]}>
+      <ScreenHeader {...headerProps} />
+      <View style={styles.fill}>{children}</View>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

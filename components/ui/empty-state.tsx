@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import type { Appearance, IconName } from '@/constants/appearance';
+import { SPACING } from '@/constants/theme';
+
+type EmptyStateProps = Appearance & {
+  title?: string;
+  message: string;
+  /** Omit it when the footer already holds the same action. */
+  action?: { label: string; icon?: IconName; onPress: () => void };
+};
+
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <IconTile icon={icon} tone={tone} isLarge />
+      {title !== undefined && (
+        <AppText role="heading" variant="heading" style={styles.text}>
+          {title}
+        </AppText>
+      )}
+      <AppText color="secondaryText" style={styles.text}>
+        {message}
+      </AppText>
+      {action && <Button {...action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', padding: SPACING.xxl },
+  text: { textAlign: 'center' },
+});

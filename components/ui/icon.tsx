@@ -1,0 +1,21 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+
+import type { IconName } from '@/constants/appearance';
+import { getForegroundColor, type ForegroundColor } from '@/lib/theme-color';
+import { useTheme } from '@/providers/theme-provider';
+
+type IconProps = { name: IconName; size?: number; color?: ForegroundColor };
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ name, size = 22, color = 'secondaryText' }: IconProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={getForegroundColor(theme, color)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { InsetPanel } from '@/components/ui/inset-panel';
+import type { Appearance } from '@/constants/appearance';
+import { SPACING } from '@/constants/theme';
+
+/** children holds an optional action under the message. */
+type NoticeProps = PropsWithChildren<Appearance & { message: string }>;
+
+export function Notice({ icon, tone, message, children }: NoticeProps): ReactNode {
+  return (
+    <InsetPanel tone={tone} style={styles.notice}>
+      <Icon name={icon} color={tone} />
+      <View style={styles.content}>
+        <AppText variant="caption" color={tone} aria-live="polite">
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </InsetPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  content: { flex: 1, alignItems: 'flex-start' },
+});

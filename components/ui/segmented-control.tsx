@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import type { ChoiceProps } from '@/components/ui/choice-chips';
+import { Touchable } from '@/components/ui/touchable';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useTheme } from '@/providers/theme-provider';
+
+export function SegmentedControl<Value extends string>({
+  accessibilityLabel,
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: ChoiceProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const selectedColors = { backgroundColor: colors.surface, borderColor: colors.border };
+  const idleColors = { borderColor: colors.mutedSurface };
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.track, { backgroundColor: colors.mutedSurface }]}
+    >
+      {values.map((value) => (
+        <Touchable
+          key={value}
+          role="radio"
+          aria-checked={value === selectedValue}
+          onPress={() => onSelect(value)}
+          style={[styles.segment, value === selectedValue ? selectedColors : idleColors]}
+        >
+          <AppText
+            variant="label"
+            color={value === selectedValue ? 'text' : 'secondaryText'}
+            style={styles.label}
+          >
+            {getLabel(value)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: 3, borderRadius: RADII.input },
+  segment: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.iconTile,
+    borderWidth: 1,
+  },
+  label: { textAlign: 'center' },
+});

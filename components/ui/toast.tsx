@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { useCardStyle } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import type { Appearance } from '@/constants/appearance';
+import { ANIMATION_DURATION_MS, OVERLAY_SHADOW, RADII, SIZES, SPACING } from '@/constants/theme';
+
+export type ToastMessage = { kind: 'success' | 'info' | 'error'; text: string };
+
+const APPEARANCES: Record<ToastMessage['kind'], Appearance> = {
+  success: { icon: 'check-circle', tone: 'green' },
+  info: { icon: 'information', tone: 'blue' },
+  error: { icon: 'alert-circle', tone: 'red' },
+};
+
+type ToastProps = { message: ToastMessage; onDismiss: () => void };
+
+export function Toast({ message, onDismiss }: ToastProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const cardStyle = useCardStyle();
+  const { icon, tone } = APPEARANCES[message.kind];
+
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
+      exiting={FadeOutUp.duration(ANIMATION_DURATION_MS)}
+      style={[styles.position, { top: insets.top + SPACING.xs }]}
+    >
+      <Pressable role="alert" onPress={onDismiss} style={[cardStyle, styles.toast]}>
+        <Icon name={icon} color={tone} />
+        <AppText variant="label" style={styles.text}>
+          {message.text}
+        </AppText>
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A short toast leaves the header's buttons, at either side of it, tappable.
+  position: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.button,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  text: { flexShrink: 1 },
+});

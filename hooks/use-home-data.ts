@@ -1,0 +1,23 @@
+import { useProfileValues } from '@/hooks/use-profiles';
+import { useServiceQuery } from '@/hooks/use-service-query';
+import type { ProfileValues } from '@/lib/profile-values';
+import type { ScenarioActivity } from '@/lib/scenario-summary';
+import { getScenarioActivity } from '@/services/scenario-activity';
+import { listScenarios } from '@/services/scenarios';
+
+export type HomeData = { values: ProfileValues; activity: Record<string, ScenarioActivity> };
+
+type HomeQuery = { data: HomeData | undefined; isError: boolean; refetch: () => Promise<unknown> };
+
+/** The values are a query of their own, so a scenario opens on what Home has already read. */
+export function useHomeData(profileId: string): HomeQuery {
+  const values = useProfileValues(profileId);
+  const activity = useServiceQuery(['scenarioActivity', profileId], async ({ db }) =>
+    getScenarioActivity(db, profileId, await listScenarios(db)),
+  );
+  return {
+    data: values.data && activity.data && { values: values.data, activity: activity.data },
+    isError: values.isError || activity.isError,
+    refetch: () => Promise.all([values.refetch(), activity.refetch()]),
+  };
+}

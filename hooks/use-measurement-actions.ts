@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useCopy } from '@/hooks/use-copy';
+import { useMask } from '@/hooks/use-mask';
+import { getValueLabel } from '@/lib/format/labels';
+import { formatMeasurement } from '@/lib/format/measurements';
+import type { Measurement } from '@/lib/schemas/measurement';
+import { useFormat } from '@/providers/format-provider';
+
+type MeasurementActions = {
+  isMasked: boolean;
+  reveal: () => void;
+  copy: () => void;
+  enlarge: () => void;
+};
+
+export function useMeasurementActions(measurement: Measurement): MeasurementActions {
+  const { fieldKey, profileId, sensitive } = measurement;
+  const format = useFormat();
+  const navigation = useNavigation();
+  const copyText = useCopy();
+  const { isMasked, reveal } = useMask(sensitive ? [fieldKey] : []);
+  const { text } = formatMeasurement(measurement, format);
+
+  return {
+    isMasked,
+    reveal,
+    copy: () => copyText(text, sensitive),
+    enlarge: () =>
+      navigation.navigate('CounterCard', {
+        profileId,
+        title: getValueLabel(fieldKey, format.t),
+        items: [{ value: text }],
+        isSensitive: sensitive,
+      }),
+  };
+}

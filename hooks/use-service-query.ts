@@ -1,0 +1,79 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useServices } from '@/providers/services-provider';
+import type { Page } from '@/services/database/pages';
+import type { ServiceContext } from '@/services/service-context';
+
+type Read<Data> = (services: ServiceContext) => Promise<Data>;
+
+type QueryOptions = {
+  /** While queryKey changes, as it does with typing, keep showing the previous result. */
+  shouldKeepPreviousData?: boolean;
+};
+
+export type PagedQuery<Item> = {
+  /** Every loaded item, or undefined until the first page arrives. */
+  data: Item[] | undefined;
+  isError: boolean;
+  hasNextPage: boolean;
+  refetch: () => Promise<unknown>;
+  loadNextPage: () => void;
+};
+
+/** A read that is repeated after every write. queryKey must hold every argument of read. */
+export function useServiceQuery<Data>(
+  queryKey: QueryKey,
+  read: Read<Data>,
+  { shouldKeepPreviousData }: QueryOptions = {},
+): UseQueryResult<Data> {
+  const services = useServices();
+  return useQuery({
+    queryKey,
+    queryFn: () => read(services),
+    placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+/** A read that happens once for each mount: the record that an editor starts from. */
+export function useSnapshotQuery<Data>(queryKey: QueryKey, read: Read<Data>): UseQueryResult<Data> {
+  const services = useServices();
+  return useQuery({ queryKey, queryFn: () => read(services), staleTime: 'static' });
+}
+
+/** readPage receives an undefined cursor for the first page. */
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  readPage: (services: ServiceContext, cursor: string | undefined) => Promise<Page<Item>>,
+  { shouldKeepPreviousData }: QueryOptions = {},
+): PagedQuery<Item> {
+  const services = useServices();
+  const { data, isError, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery<
+    Page<Item>,
+    Error,
+    Item[],
+    QueryKey,
+    string | undefined
+  >({
+    queryKey,
+    queryFn: ({ pageParam }) => readPage(services, pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
+  });
+
+  function loadNextPage(): void {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+  return { data, isError, hasNextPage, refetch, loadNextPage };
+}
+
+function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap((page) => page.items);
+}
