@@ -72,7 +72,8 @@ const COLOR_PATTERN = String.raw`/(^|\s)#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$|\
 const COLOR_LITERAL_SYNTAX = [
   `Literal[value=${COLOR_PATTERN}]`,
   `TemplateElement[value.raw=${COLOR_PATTERN}]`,
-  ':matches(Property[key.name=/color$/i], JSXAttribute[name.name=/color$/i]) > Literal[value=/^(white|black|gr[ae]y|red|green|blue|orange|yellow)$/]',
+  // The color prop of a component is typed, and takes a tone's name.
+  'Property[key.name=/color$/i] > Literal[value=/^(white|black|gr[ae]y|red|green|blue|orange|yellow)$/]',
 ].map((selector) => ({ selector, message: 'Take colours from constants/theme.ts.' }));
 
 const LETTER_PATTERN = String.raw`/\p{L}/u`;
@@ -113,6 +114,10 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },

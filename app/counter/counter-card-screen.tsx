@@ -1,0 +1,65 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { RouteProps } from '@/app/routes';
+import { CounterFrame } from '@/components/counter/counter-frame';
+import { EstimateBadge } from '@/components/estimates/estimate-card';
+import { AppText } from '@/components/ui/app-text';
+import { SPACING } from '@/constants/theme';
+import { getCounterFontSize, type CounterItem } from '@/lib/counter-item';
+import { ESTIMATE_SIGN } from '@/lib/format/estimates';
+
+const KIND_COLORS = { estimate: 'violet', allergy: 'red' } as const;
+
+export function CounterCardScreen({ route }: RouteProps<'CounterCard'>): ReactNode {
+  const { items, ...frameProps } = route.params;
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const fontSize = getCounterFontSize(items.map(getDisplayText), width - 2 * SPACING.xl);
+
+  return (
+    <CounterFrame
+      {...frameProps}
+      clipboardText={items.map((item) => getClipboardText(item, t)).join('\n')}
+    >
+      {items.map((item, index) => (
+        <View key={index} style={styles.item}>
+          {item.label !== undefined && (
+            <AppText
+              variant="value"
+              color={item.kind === 'allergy' ? 'red' : 'secondaryText'}
+              style={styles.text}
+            >
+              {item.label}
+            </AppText>
+          )}
+          <AppText
+            variant="display"
+            color={item.kind && KIND_COLORS[item.kind]}
+            allowFontScaling={false}
+            style={[styles.text, { fontSize, lineHeight: fontSize * 1.25 }]}
+          >
+            {getDisplayText(item)}
+          </AppText>
+          {item.kind === 'estimate' && <EstimateBadge />}
+        </View>
+      ))}
+    </CounterFrame>
+  );
+}
+
+function getDisplayText({ value, kind }: CounterItem): string {
+  return kind === 'estimate' ? `${ESTIMATE_SIGN} ${value}` : value;
+}
+
+function getClipboardText({ label, value, kind }: CounterItem, t: TFunction): string {
+  const text = kind === 'estimate' ? t('estimates.markedSize', { size: value }) : value;
+  return label === undefined ? text : t('formats.labelledValue', { label, value: text });
+}
+
+const styles = StyleSheet.create({
+  item: { alignItems: 'center', gap: SPACING.xs },
+  text: { maxWidth: '100%', textAlign: 'center' },
+});

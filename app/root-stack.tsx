@@ -1,0 +1,87 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { ExportScreen } from '@/app/backup/export-screen';
+import { ImportScreen } from '@/app/backup/import-screen';
+import { BrandRecordEditorScreen } from '@/app/brand-records/brand-record-editor-screen';
+import { BrandScreen } from '@/app/brand-records/brand-screen';
+import { CounterCardScreen } from '@/app/counter/counter-card-screen';
+import { PrescriptionCardScreen } from '@/app/counter/prescription-card-screen';
+import { HistoryEntryEditorScreen } from '@/app/measurements/history-entry-editor-screen';
+import { MeasurementEditorScreen } from '@/app/measurements/measurement-editor-screen';
+import { QuickStartScreen } from '@/app/measurements/quick-start-screen';
+import { SizeConverterScreen } from '@/app/measurements/size-converter-screen';
+import { PhotoViewerScreen } from '@/app/photos/photo-viewer-screen';
+import { PaywallScreen } from '@/app/premium/paywall-screen';
+import { DetailEditorScreen } from '@/app/profile-data/detail-editor-screen';
+import { DocumentEditorScreen } from '@/app/profile-data/document-editor-screen';
+import { FieldCategoryScreen } from '@/app/profile-data/field-category-screen';
+import { PreferenceEditorScreen } from '@/app/profile-data/preference-editor-screen';
+import { PrescriptionEditorScreen } from '@/app/profile-data/prescription-editor-screen';
+import { ProfileDataScreen } from '@/app/profile-data/profile-data-screen';
+import { ProfileEditorScreen } from '@/app/profiles/profile-editor-screen';
+import { ProfilesScreen } from '@/app/profiles/profiles-screen';
+import type { StackParamList } from '@/app/routes';
+import { ScenarioEditorScreen } from '@/app/scenarios/scenario-editor-screen';
+import { ScenarioManagerScreen } from '@/app/scenarios/scenario-manager-screen';
+import { ScenarioScreen } from '@/app/scenarios/scenario-screen';
+import { DeleteAllScreen } from '@/app/settings/delete-all-screen';
+import { PrivacyScreen } from '@/app/settings/privacy-screen';
+import { UnitSettingsScreen } from '@/app/settings/unit-settings-screen';
+import { WidgetSettingsScreen } from '@/app/settings/widget-settings-screen';
+import { ShareScreen } from '@/app/share/share-screen';
+import { TemplateEditorScreen } from '@/app/share/template-editor-screen';
+import { StyleRecordEditorScreen } from '@/app/style-records/style-record-editor-screen';
+import { TabNavigator } from '@/app/tabs/tab-navigator';
+import { AuthorizationProvider } from '@/providers/authorization-provider';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+type StackNavigator = typeof Stack;
+
+// Types useNavigation() everywhere, so that the lower layers need no import from app/.
+declare module '@react-navigation/core' {
+  interface RootNavigator extends StackNavigator {}
+}
+
+/** Every screen is pushed: iOS leaves a modal presentation unblurred in the app switcher. */
+export function RootStack(): ReactNode {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <AuthorizationProvider>{children}</AuthorizationProvider>}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Scenario" component={ScenarioScreen} />
+      <Stack.Screen name="ScenarioManager" component={ScenarioManagerScreen} />
+      <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />
+      <Stack.Screen name="QuickStart" component={QuickStartScreen} />
+      <Stack.Screen name="SizeConverter" component={SizeConverterScreen} />
+      <Stack.Screen name="CounterCard" component={CounterCardScreen} />
+      <Stack.Screen name="PrescriptionCard" component={PrescriptionCardScreen} />
+      <Stack.Screen name="Brand" component={BrandScreen} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      <Stack.Screen name="ProfileData" component={ProfileDataScreen} />
+      <Stack.Screen name="FieldCategory" component={FieldCategoryScreen} />
+      <Stack.Screen name="MeasurementEditor" component={MeasurementEditorScreen} />
+      <Stack.Screen name="HistoryEntryEditor" component={HistoryEntryEditorScreen} />
+      <Stack.Screen name="PrescriptionEditor" component={PrescriptionEditorScreen} />
+      <Stack.Screen name="PreferenceEditor" component={PreferenceEditorScreen} />
+      <Stack.Screen name="DetailEditor" component={DetailEditorScreen} />
+      <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
+      <Stack.Screen name="BrandRecordEditor" component={BrandRecordEditorScreen} />
+      <Stack.Screen name="StyleRecordEditor" component={StyleRecordEditorScreen} />
+      <Stack.Screen name="Profiles" component={ProfilesScreen} />
+      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="Share" component={ShareScreen} />
+      <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+      <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
+      <Stack.Screen name="WidgetSettings" component={WidgetSettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ScenarioEditorScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Control } from 'react-hook-form';
+
+import type { BrandRecordFields, BrandRecordInput } from '@/lib/schemas/brand-record';
+
+export type BrandFormControl = Control<BrandRecordInput, unknown, BrandRecordFields>;

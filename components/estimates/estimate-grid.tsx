@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Touchable } from '@/components/ui/touchable';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useCopy } from '@/hooks/use-copy';
+import { useMask } from '@/hooks/use-mask';
+import { ESTIMATE_SIGN } from '@/lib/format/estimates';
+import { formatEstimate, formatSize, formatSizeScale } from '@/lib/format/sizes';
+import { MASK } from '@/lib/masking';
+import type { ReferenceSize } from '@/lib/reference-sizes';
+
+type EstimateGridProps = { profileId: string; estimates: ReferenceSize[] };
+
+export function EstimateGrid({ profileId, estimates }: EstimateGridProps): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {estimates.map((estimate) => (
+        <EstimateCell key={estimate.system} profileId={profileId} estimate={estimate} />
+      ))}
+    </View>
+  );
+}
+
+function EstimateCell({
+  profileId,
+  estimate,
+}: {
+  profileId: string;
+  estimate: ReferenceSize;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const copyText = useCopy();
+  const { isMasked, reveal } = useMask(estimate.sensitiveKeys);
+
+  const isSensitive = estimate.sensitiveKeys.length > 0;
+  const title = t(`sizes.categories.${estimate.category}`);
+  const scale = formatSizeScale(estimate, t);
+  const markedText = formatEstimate(estimate, t);
+
+  function enlargeEstimate(): void {
+    const item = { value: formatSize(estimate, t), kind: 'estimate' } as const;
+    navigation.navigate('CounterCard', { profileId, title, items: [item], isSensitive });
+  }
+
+  return (
+    <Touchable
+      aria-label={`${title}, ${isMasked ? `${scale}, ${t('common.hidden')}` : markedText}`}
+      onPress={isMasked ? reveal : enlargeEstimate}
+      onCopy={() => copyText(markedText, isSensitive)}
+      style={styles.cell}
+    >
+      <AppText variant="caption">{scale}</AppText>
+      <AppText variant="heading" color="violet">
+        {isMasked ? MASK : `${ESTIMATE_SIGN}${estimate.sizeLabel}`}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  cell: { minWidth: 48, minHeight: SIZES.touchTarget, flexGrow: 1, maxWidth: 160 },
+});

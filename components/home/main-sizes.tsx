@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { useMeasurementActions } from '@/hooks/use-measurement-actions';
+import { useOpenMeasurementEditor } from '@/hooks/use-open-measurement-editor';
+import { formatMeasurement } from '@/lib/format/measurements';
+import { listMainSizes } from '@/lib/main-sizes';
+import { MASK } from '@/lib/masking';
+import type { CurrentMeasurements, Measurement } from '@/lib/schemas/measurement';
+import type { Profile } from '@/lib/schemas/profile';
+import { useFormat } from '@/providers/format-provider';
+import { useTheme } from '@/providers/theme-provider';
+
+type MainSizesProps = { profile: Profile; measurements: CurrentMeasurements };
+
+export function MainSizes({ profile, measurements }: MainSizesProps): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const openEditor = useOpenMeasurementEditor(profile.id);
+
+  return (
+    <View style={styles.tiles}>
+      {listMainSizes(profile, measurements, format).map(({ fieldKey, label, measurement }) =>
+        measurement ? (
+          <RecordedSizeTile key={fieldKey} label={label} measurement={measurement} />
+        ) : (
+          <SizeTile
+            key={fieldKey}
+            label={label}
+            accessibilityLabel={t('common.addNamed', { name: label })}
+            onPress={() => openEditor(fieldKey)}
+          >
+            <AppText variant="heading" color="accent">
+              {t('common.add')}
+            </AppText>
+          </SizeTile>
+        ),
+      )}
+    </View>
+  );
+}
+
+function RecordedSizeTile({
+  label,
+  measurement,
+}: {
+  label: string;
+  measurement: Measurement;
+}): ReactNode {
+  const format = useFormat();
+  const { isMasked, reveal, copy, enlarge } = useMeasurementActions(measurement);
+  const spokenValue = isMasked
+    ? format.t('common.hidden')
+    : formatMeasurement(measurement, format).text;
+
+  return (
+    <SizeTile
+      label={label}
+      accessibilityLabel={`${label}, ${spokenValue}`}
+      onPress={isMasked ? reveal : enlarge}
+      onCopy={copy}
+    >
+      <AppText variant="heading" numberOfLines={1}>
+        {isMasked ? MASK : formatMeasurement(measurement, format, 'short').text}
+      </AppText>
+    </SizeTile>
+  );
+}
+
+type SizeTileProps = {
+  label: string;
+  accessibilityLabel: string;
+  onPress: () => void;
+  onCopy?: () => void;
+  children: ReactNode;
+};
+
+function SizeTile({ label, accessibilityLabel, children, ...handlers }: SizeTileProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      {...handlers}
+      aria-label={accessibilityLabel}
+      style={[styles.tile, { backgroundColor: colors.mutedSurface }]}
+    >
+      <AppText variant="caption">{label}</AppText>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    minWidth: 56,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.iconTile,
+  },
+});

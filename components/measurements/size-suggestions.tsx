@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { SuggestionChips } from '@/components/form/suggestion-chips';
+import type { SizeKey } from '@/constants/fields';
+import type { SizingGroup } from '@/constants/sizes';
+import { listCommonSizeLabels } from '@/lib/size-keys';
+
+type SizeSuggestionsProps = {
+  sizeKey: SizeKey;
+  sizingGroup: SizingGroup | null;
+  text: string;
+  onSelect: (sizeLabel: string) => void;
+};
+
+export function SizeSuggestions({
+  sizeKey,
+  sizingGroup,
+  text,
+  onSelect,
+}: SizeSuggestionsProps): ReactNode {
+  const labels = listCommonSizeLabels(sizeKey, sizingGroup);
+  const prefix = text.trim().toUpperCase();
+  return (
+    <SuggestionChips
+      suggestions={labels.filter((label) => label.startsWith(prefix) && label !== prefix)}
+      onSelect={onSelect}
+    />
+  );
+}
