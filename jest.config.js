@@ -16,7 +16,10 @@ const TRANSFORMED_PACKAGES = [
 const deviceConfig = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/tests/setup/native-module-mocks.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/setup/native-module-mocks.ts',
+    '<rootDir>/tests/setup/clock-and-locale.ts',
+  ],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     ...babelToolingPatterns,

@@ -1,0 +1,33 @@
+import { SELF_PROFILE_ID } from '@/constants/records';
+import type { BrandRecordInput } from '@/lib/schemas/brand-record';
+import type { MeasurementInput } from '@/lib/schemas/measurement';
+import type { StyleRecordInput } from '@/lib/schemas/style-record';
+import { saveBrandRecord } from '@/services/brand-records';
+import { saveMeasurements } from '@/services/measurements';
+import { saveStyleRecord } from '@/services/style-records';
+import { buildBrandRecord, buildMeasurement, buildStyleRecord } from '@/tests/builders';
+import type { TestContext } from '@/tests/test-context';
+
+export function seedMeasurement(
+  { db }: TestContext,
+  overrides: Partial<MeasurementInput> = {},
+  profileId = SELF_PROFILE_ID,
+) {
+  return saveMeasurements(db, profileId, [buildMeasurement(overrides)]);
+}
+
+export function seedBrandRecord(
+  context: TestContext,
+  overrides: Partial<BrandRecordInput> = {},
+  profileId = SELF_PROFILE_ID,
+) {
+  return saveBrandRecord(context, { profileId }, buildBrandRecord(overrides));
+}
+
+export function seedStyleRecord(
+  context: TestContext,
+  overrides: Partial<StyleRecordInput> = {},
+  profileId = SELF_PROFILE_ID,
+) {
+  return saveStyleRecord(context, { profileId }, buildStyleRecord(overrides));
+}
