@@ -35,7 +35,8 @@ export type StackParamList = {
   SizeConverter: ProfileParams & { categories: SizeCategory[] };
   CounterCard: ProfileParams & { title: string; items: CounterItem[]; isSensitive?: boolean };
   PrescriptionCard: ProfileParams;
-  Brand: ProfileParams & { brand: string };
+  /** The advice for itemType comes first. */
+  Brand: ProfileParams & { brand: string; itemType?: ItemType };
   PhotoViewer: { photoNames: string[]; initialIndex: number };
 
   ProfileData: undefined;

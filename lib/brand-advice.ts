@@ -1,4 +1,4 @@
-import type { CutTendency, Fit } from '@/constants/records';
+import type { CutTendency, Fit, ItemType } from '@/constants/records';
 import { formatDate } from '@/lib/format/dates';
 import type { FormatContext } from '@/lib/format/format-context';
 import { formatBrandSize } from '@/lib/format/sizes';
@@ -29,6 +29,15 @@ export function getBrandAdvice(
   const { suggestedNextSize, fit, size } = latestRecord;
   const kind = suggestedNextSize === null ? KINDS_BY_FIT[fit] : 'noted';
   return { kind, size: kind === 'sameSize' ? size : suggestedNextSize, latestRecord, cutTendency };
+}
+
+export function sortBrandAdvice(
+  adviceList: BrandAdvice[],
+  firstItemType?: ItemType,
+): BrandAdvice[] {
+  const isFirst = ({ latestRecord }: BrandAdvice): boolean =>
+    latestRecord.itemType === firstItemType;
+  return [...adviceList.filter(isFirst), ...adviceList.filter((advice) => !isFirst(advice))];
 }
 
 export function describeBrandAdvice(

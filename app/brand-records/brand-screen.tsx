@@ -13,9 +13,10 @@ import { Section } from '@/components/ui/section';
 import { ITEM_TYPES } from '@/constants/records';
 import { useBrandAdvice, useBrandRecords } from '@/hooks/use-brand-records';
 import { useGoBack } from '@/hooks/use-go-back';
+import { sortBrandAdvice } from '@/lib/brand-advice';
 
 export function BrandScreen({ route }: RouteProps<'Brand'>): ReactNode {
-  const { profileId, brand } = route.params;
+  const { profileId, brand, itemType } = route.params;
   const { t } = useTranslation();
   const goBack = useGoBack();
   const adviceQuery = useBrandAdvice(profileId, brand);
@@ -33,7 +34,7 @@ export function BrandScreen({ route }: RouteProps<'Brand'>): ReactNode {
               adviceList.length === 0 ? undefined : (
                 <>
                   <Section title={t('brands.advice.title')}>
-                    {adviceList.map((advice) => (
+                    {sortBrandAdvice(adviceList, itemType).map((advice) => (
                       <BrandAdviceCard key={advice.latestRecord.itemType} advice={advice} />
                     ))}
                   </Section>

@@ -35,7 +35,8 @@ export function BrandRecordCard({ record, isOnBrandScreen }: BrandRecordCardProp
   const summary = formatBrandRecord(record, t);
   const openEditor = (): void =>
     navigation.navigate('BrandRecordEditor', { profileId, recordId: id });
-  const openBrand = (): void => navigation.navigate('Brand', { profileId, brand });
+  const openBrand = (): void =>
+    navigation.navigate('Brand', { profileId, brand, itemType: record.itemType });
 
   return (
     <View>

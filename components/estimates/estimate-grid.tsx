@@ -64,5 +64,5 @@ function EstimateCell({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
-  cell: { minWidth: 48, minHeight: SIZES.touchTarget, flexGrow: 1, maxWidth: 160 },
+  cell: { minWidth: 64, minHeight: SIZES.touchTarget },
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EstimateBadge, EstimateCard } from '@/components/estimates/estimate-card';
 import { EstimateGrid } from '@/components/estimates/estimate-grid';
 import { EstimatePrompt, SizingGroupPrompt } from '@/components/estimates/estimate-prompts';
 import { AppText } from '@/components/ui/app-text';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { Section } from '@/components/ui/section';
 import { TextButton } from '@/components/ui/text-button';
 import type { SizeCategory } from '@/constants/sizes';
@@ -30,6 +31,7 @@ export function EstimateSection({
   const format = useFormat();
   const { t } = format;
   const navigation = useNavigation();
+  const [selectedCategory, setSelectedCategory] = useState<SizeCategory | null>(null);
 
   const groups = categories
     .map((category) => ({
@@ -37,22 +39,33 @@ export function EstimateSection({
       estimates: getReferenceSizes(measurements, category, profile.sizingGroup),
     }))
     .filter(({ estimates }) => estimates.length > 0);
+  const group = groups.find(({ category }) => category === selectedCategory) ?? groups[0];
   const needsSizingGroup =
     profile.sizingGroup === null && categories.some((category) => category !== 'ring');
 
   return (
     <Section title={t('estimates.title')} trailing={<EstimateBadge />}>
       <EstimateCard>
-        {groups.map(({ category, estimates }) => (
-          <View key={category} style={styles.group}>
-            {categories.length > 1 && (
-              <AppText variant="label">{t(`sizes.categories.${category}`)}</AppText>
+        {groups.length > 1 && (
+          <ChoiceChips
+            isScrollable
+            accessibilityLabel={t('estimates.title')}
+            values={groups.map(({ category }) => category)}
+            selectedValue={group?.category}
+            getLabel={(category) => t(`sizes.categories.${category}`)}
+            onSelect={setSelectedCategory}
+          />
+        )}
+        {group && (
+          <View style={styles.group}>
+            {groups.length === 1 && categories.length > 1 && (
+              <AppText variant="label">{t(`sizes.categories.${group.category}`)}</AppText>
             )}
-            <EstimateGrid profileId={profile.id} estimates={estimates} />
-            <AppText variant="caption">{describeEstimateSources(estimates, format)}</AppText>
+            <EstimateGrid profileId={profile.id} estimates={group.estimates} />
+            <AppText variant="caption">{describeEstimateSources(group.estimates, format)}</AppText>
           </View>
-        ))}
-        {groups.length === 0 && (
+        )}
+        {!group && (
           <EstimatePrompt profile={profile} measurements={measurements} categories={categories} />
         )}
         {needsSizingGroup && <SizingGroupPrompt profileId={profile.id} />}

@@ -8,6 +8,8 @@ import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 type FormTextFieldProps<Values extends FieldValues, Output> = ControlledFieldProps<Values, Output> &
   Omit<TextFieldProps, 'accessibilityLabel' | 'value' | 'onChangeText' | 'children'> & {
     label: string;
+    /** For an input whose label is already the heading of its card. */
+    isLabelHidden?: boolean;
     hint?: string;
     /** Suggestions under the input, given the current text and a way to replace it. */
     renderSuggestions?: (text: string, setText: (text: string) => void) => ReactNode;
@@ -18,6 +20,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  isLabelHidden,
   hint,
   renderSuggestions,
   ...inputProps
@@ -29,7 +32,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   const text = typeof value === 'string' ? value : '';
 
   return (
-    <FormField label={label} hint={hint} errorMessage={error?.message}>
+    <FormField label={isLabelHidden ? undefined : label} hint={hint} errorMessage={error?.message}>
       <TextField
         {...inputProps}
         ref={ref}

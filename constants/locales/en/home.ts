@@ -65,7 +65,7 @@ export const quickStart = {
   title: 'Start with three sizes',
   caption: 'About a minute. Stays on this phone.',
   dismiss: 'Dismiss the quick start',
-  intro: 'Fill in the ones you know and skip the rest. You can change them at any time.',
-  sizingGroup: 'Which sizes do you shop in?',
-  sizingGroupNeeded: 'Choose women, men or children above: this size differs between them.',
+  intro: 'Fill in what you know and skip the rest.',
+  optional: 'Optional',
+  changeSystem: 'Size system for {{category}}: {{system}}',
 };

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EstimateBadge, EstimateCard } from '@/components/estimates/estimate-card';
+import { AppText } from '@/components/ui/app-text';
+import { Section } from '@/components/ui/section';
+import { SPACING } from '@/constants/theme';
+import { describeEstimateSources, ESTIMATE_SIGN } from '@/lib/format/estimates';
+import { formatMaskedMeasurement } from '@/lib/format/measurements';
+import { formatEstimate, formatSize, formatSizeScale } from '@/lib/format/sizes';
+import { joinList } from '@/lib/format/text';
+import type { ConversionRow } from '@/lib/size-converter';
+import type { RecordedSize } from '@/lib/size-conversion';
+import { useFormat } from '@/providers/format-provider';
+
+const NO_VALUE = '—';
+
+type ConversionTableProps = { size: RecordedSize; rows: ConversionRow[] };
+
+export function ConversionTable({ size, rows }: ConversionTableProps): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+
+  return (
+    <Section title={t('converter.results')} trailing={<EstimateBadge />}>
+      <EstimateCard>
+        <View aria-hidden style={styles.row}>
+          <View style={styles.cell} />
+          <AppText variant="caption" style={styles.cell}>
+            {t('converter.thisLabel')}
+          </AppText>
+          <AppText variant="caption" style={styles.lastCell}>
+            {t('converter.mySize')}
+          </AppText>
+        </View>
+        {rows.map((row) => (
+          <SystemRow key={row.system} size={size} row={row} />
+        ))}
+        <AppText variant="caption">
+          {describeEstimateSources(
+            rows.flatMap(({ estimate }) => estimate ?? []),
+            format,
+          )}
+        </AppText>
+        <AppText variant="caption">{t('estimates.disclaimer')}</AppText>
+      </EstimateCard>
+    </Section>
+  );
+}
+
+function SystemRow({ size, row }: { size: RecordedSize; row: ConversionRow }): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const { estimate, ownSize } = row;
+  const typedLabel = row.system === size.system ? size.sizeLabel : NO_VALUE;
+  const spokenParts = [
+    estimate ? formatEstimate(estimate, t) : formatSize({ ...row, sizeLabel: typedLabel }, t),
+  ];
+  if (ownSize) {
+    spokenParts.push(
+      t('formats.labelledValue', {
+        label: t('converter.mySize'),
+        value: formatMaskedMeasurement(ownSize, format),
+      }),
+    );
+  }
+
+  return (
+    <View accessible aria-label={joinList(spokenParts, format)} style={styles.row}>
+      <AppText color="secondaryText" style={styles.cell}>
+        {formatSizeScale(row, t)}
+      </AppText>
+      <AppText variant="heading" color={estimate ? 'violet' : 'text'} style={styles.cell}>
+        {estimate ? `${ESTIMATE_SIGN}${estimate.sizeLabel}` : typedLabel}
+      </AppText>
+      <AppText variant={ownSize ? 'heading' : 'caption'} style={styles.lastCell}>
+        {ownSize ? formatMaskedMeasurement(ownSize, format, 'short') : NO_VALUE}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  cell: { flex: 1 },
+  lastCell: { flex: 1, textAlign: 'right' },
+});
