@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useCopy } from '@/hooks/use-copy';
 import { useMask } from '@/hooks/use-mask';
+import { createSizeItem } from '@/lib/counter-item';
 import { getValueLabel } from '@/lib/format/labels';
 import { formatMeasurement } from '@/lib/format/measurements';
+import { getRecordedSize } from '@/lib/measurements';
 import type { Measurement } from '@/lib/schemas/measurement';
 import { useFormat } from '@/providers/format-provider';
 
@@ -21,6 +23,7 @@ export function useMeasurementActions(measurement: Measurement): MeasurementActi
   const copyText = useCopy();
   const { isMasked, reveal } = useMask(sensitive ? [fieldKey] : []);
   const { text } = formatMeasurement(measurement, format);
+  const size = getRecordedSize(measurement);
 
   return {
     isMasked,
@@ -30,7 +33,7 @@ export function useMeasurementActions(measurement: Measurement): MeasurementActi
       navigation.navigate('CounterCard', {
         profileId,
         title: getValueLabel(fieldKey, format.t),
-        items: [{ value: text }],
+        items: [size ? createSizeItem(size, format.t) : { value: text }],
         isSensitive: sensitive,
       }),
   };

@@ -1,3 +1,7 @@
+import type { TFunction } from 'i18next';
+
+import { formatSizeScale, type Size } from '@/lib/format/sizes';
+
 /** One line of a full-screen card. */
 export type CounterItem = { label?: string; value: string; kind?: 'estimate' | 'allergy' };
 
@@ -6,6 +10,17 @@ const MAX_FONT_SIZE = 120;
 /** The width of an average extra-bold Latin character and of a CJK one, in ems. */
 const NARROW_WIDTH = 0.66;
 const WIDE_WIDTH = 1;
+
+/** The scale is the item's label, which leaves the whole width to the size itself. */
+export function createSizeItem(
+  { system, sizeLabel, sizingGroup }: Size,
+  t: TFunction,
+): CounterItem {
+  const hasScale = system !== null && system !== 'letter' && system !== 'jeans';
+  return hasScale
+    ? { label: formatSizeScale({ system, sizingGroup }, t), value: sizeLabel }
+    : { value: sizeLabel };
+}
 
 /** The largest size at which no word breaks and all the text fits in a square of side width. */
 export function getCounterFontSize(values: string[], width: number): number {

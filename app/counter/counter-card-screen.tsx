@@ -28,7 +28,7 @@ export function CounterCardScreen({ route }: RouteProps<'CounterCard'>): ReactNo
         <View key={index} style={styles.item}>
           {item.label !== undefined && (
             <AppText
-              variant="value"
+              variant={items.length === 1 ? 'display' : 'value'}
               color={item.kind === 'allergy' ? 'red' : 'secondaryText'}
               style={styles.text}
             >
@@ -51,7 +51,7 @@ export function CounterCardScreen({ route }: RouteProps<'CounterCard'>): ReactNo
 }
 
 function getDisplayText({ value, kind }: CounterItem): string {
-  return kind === 'estimate' ? `${ESTIMATE_SIGN} ${value}` : value;
+  return kind === 'estimate' ? `${ESTIMATE_SIGN}${value}` : value;
 }
 
 function getClipboardText({ label, value, kind }: CounterItem, t: TFunction): string {

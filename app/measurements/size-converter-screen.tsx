@@ -60,6 +60,7 @@ export function SizeConverterScreen({ route }: RouteProps<'SizeConverter'>): Rea
               >
                 <FormField label={t('converter.labelSystem')}>
                   <ChoiceChips
+                    isScrollable
                     accessibilityLabel={t('converter.labelSystem')}
                     values={sizeKeys}
                     selectedValue={sizeKey}

@@ -8,8 +8,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
 import { useMask } from '@/hooks/use-mask';
+import { createSizeItem } from '@/lib/counter-item';
 import { ESTIMATE_SIGN } from '@/lib/format/estimates';
-import { formatEstimate, formatSize, formatSizeScale } from '@/lib/format/sizes';
+import { formatEstimate, formatSizeScale } from '@/lib/format/sizes';
 import { MASK } from '@/lib/masking';
 import type { ReferenceSize } from '@/lib/reference-sizes';
 
@@ -43,7 +44,7 @@ function EstimateCell({
   const markedText = formatEstimate(estimate, t);
 
   function enlargeEstimate(): void {
-    const item = { value: formatSize(estimate, t), kind: 'estimate' } as const;
+    const item = { ...createSizeItem(estimate, t), kind: 'estimate' } as const;
     navigation.navigate('CounterCard', { profileId, title, items: [item], isSensitive });
   }
 

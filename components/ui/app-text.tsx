@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
 import { getForegroundColor, type ForegroundColor } from '@/lib/theme-color';
@@ -15,7 +15,17 @@ export function AppText({ variant = 'body', color, style, ...textProps }: AppTex
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[TYPOGRAPHY[variant], { color: getForegroundColor(theme, colorName) }, style]}
+      style={[
+        styles.text,
+        TYPOGRAPHY[variant],
+        { color: getForegroundColor(theme, colorName) },
+        style,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Right-to-left text that the user wrote stays in line with the text around it.
+  text: { textAlign: 'left' },
+});

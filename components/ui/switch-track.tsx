@@ -6,13 +6,15 @@ import { ANIMATION_DURATION_MS, RADII } from '@/constants/theme';
 import { useTheme } from '@/providers/theme-provider';
 
 const THUMB_TRAVEL = 20;
+const TIMING = { duration: ANIMATION_DURATION_MS };
 
 /** The picture of a switch. The control around it takes the press and has the role. */
 export function SwitchTrack({ isOn }: { isOn: boolean }): ReactNode {
   const { colors } = useTheme();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) },
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) },
+      { scale: withTiming(isOn ? 1 : 0.7, TIMING) },
     ],
   }));
   return (

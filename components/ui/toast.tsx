@@ -17,6 +17,8 @@ const APPEARANCES: Record<ToastMessage['kind'], Appearance> = {
   error: { icon: 'alert-circle', tone: 'red' },
 };
 
+const HEADER_BUTTON_WIDTH = SPACING.sm + SIZES.touchTarget;
+
 type ToastProps = { message: ToastMessage; onDismiss: () => void };
 
 export function Toast({ message, onDismiss }: ToastProps): ReactNode {
@@ -41,11 +43,11 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // A short toast leaves the header's buttons, at either side of it, tappable.
+  // The toast leaves the header's buttons, at either side of it, tappable.
   position: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: HEADER_BUTTON_WIDTH,
+    right: HEADER_BUTTON_WIDTH,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -1,7 +1,7 @@
 import type { FieldKey } from '@/constants/fields';
 import type { FormatContext } from '@/lib/format/format-context';
 import { getFieldLabel } from '@/lib/format/labels';
-import { joinList } from '@/lib/format/text';
+import { joinSentenceList } from '@/lib/format/text';
 import type { SizeEstimate } from '@/lib/size-estimates';
 
 export const ESTIMATE_SIGN = '≈';
@@ -15,14 +15,14 @@ export function describeEstimateSources(estimates: SizeEstimate[], format: Forma
   return format.t('estimates.source', {
     count: chartNames.length,
     inputs: listFieldNames(inputKeys, format),
-    charts: joinList(chartNames, format),
+    charts: joinSentenceList(chartNames, format),
   });
 }
 
 /** Field labels as they read inside a sentence. */
 export function listFieldNames(fieldKeys: FieldKey[], format: FormatContext): string {
   const labels = fieldKeys.map((key) => getFieldLabel(key, format.t));
-  return joinList(
+  return joinSentenceList(
     labels.map((label) => label.charAt(0).toLowerCase() + label.slice(1)),
     format,
   );

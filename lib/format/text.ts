@@ -9,6 +9,15 @@ export function joinList(items: string[], { t }: FormatContext): string {
   return items.join(t('formats.listSeparator'));
 }
 
+/** "a, b and c". Hermes has no Intl.ListFormat. */
+export function joinSentenceList(items: string[], format: FormatContext): string {
+  if (items.length < 2) return joinList(items, format);
+  return format.t('formats.listEnd', {
+    items: joinList(items.slice(0, -1), format),
+    last: items.at(-1),
+  });
+}
+
 export function localizeDecimal(
   value: number | string,
   { decimalSeparator }: FormatContext,

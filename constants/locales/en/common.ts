@@ -5,6 +5,7 @@ export const formats = {
   month: 'MMM yyyy',
   longMonth: 'MMMM yyyy',
   listSeparator: ', ',
+  listEnd: '{{items}} and {{last}}',
   labelledValue: '{{label}}: {{value}}',
 };
 
