@@ -1,6 +1,9 @@
+import { sql } from 'kysely';
+
 import { photoNamesSchema } from '@/lib/schemas/primitives';
 import type { PhotoStore } from '@/services/app-services';
 import { logError } from '@/services/logging';
+import type { ServiceContext } from '@/services/service-context';
 
 export function parsePhotoNames(json: string): string[] {
   return photoNamesSchema.parse(JSON.parse(json));
@@ -16,4 +19,21 @@ export async function deletePhotos(photoStore: PhotoStore, photoNames: string[])
       logError(`deletePhoto(${photoName})`, error);
     });
   }
+}
+
+/** Deletes those of candidateNames that no record refers to. A failed read deletes nothing. */
+export async function deleteUnreferencedPhotos(
+  { db, photoStore }: Pick<ServiceContext, 'db' | 'photoStore'>,
+  candidateNames: string[],
+): Promise<void> {
+  if (candidateNames.length === 0) return;
+  const { rows } = await sql<{ photoName: string }>`
+    select value as photoName from json_each(${JSON.stringify(candidateNames)})
+    except select photo.value from brandRecords, json_each(photoNames) as photo
+    except select photo.value from styleRecords, json_each(photoNames) as photo
+  `.execute(db);
+  await deletePhotos(
+    photoStore,
+    rows.map(({ photoName }) => photoName),
+  );
 }

@@ -15,6 +15,7 @@ import {
 } from '@/hooks/use-brand-records';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLastFreeRecord } from '@/hooks/use-last-free-record';
+import { usePhotoSession } from '@/hooks/use-photo-session';
 import { useProfile } from '@/hooks/use-profiles';
 import { getBlankBrandForm, getRepeatBrandForm, getStoredBrandForm } from '@/lib/brand-record-form';
 import { formatBrandSize } from '@/lib/format/sizes';
@@ -25,6 +26,7 @@ import {
   type BrandRecordInput,
 } from '@/lib/schemas/brand-record';
 import { useFormat } from '@/providers/format-provider';
+import { PhotoSessionProvider } from '@/providers/photo-session-provider';
 
 const REQUIRED_FIELD_NAMES = ['brand', 'itemType', 'size', 'fit'];
 
@@ -50,14 +52,14 @@ type BrandRecordEditorProps = {
 };
 
 function BrandRecordEditor({ title, params, record }: BrandRecordEditorProps): ReactNode {
-  const { profileId, recordId, itemType } = params;
+  const { profileId, recordId, itemType, shouldRestoreDraft = false } = params;
   const format = useFormat();
   const { t } = format;
   const { sizingGroup } = useProfile(profileId);
   const saveRecord = useSaveBrandRecord();
   const deleteRecord = useDeleteBrandRecord();
   const showLimitAfterSave = useLastFreeRecord('brandRecords', recordId === undefined);
-  const [isExpanded, setIsExpanded] = useState(recordId !== undefined);
+  const [isExpanded, setIsExpanded] = useState(recordId !== undefined || shouldRestoreDraft);
 
   const getRecordForm = recordId === undefined ? getRepeatBrandForm : getStoredBrandForm;
   const form = useEditorForm<BrandRecordInput, BrandRecordFields>(brandRecordSchema, {
@@ -65,13 +67,16 @@ function BrandRecordEditor({ title, params, record }: BrandRecordEditorProps): R
       ? getRecordForm(record, format)
       : getBlankBrandForm(itemType, sizingGroup, format),
   });
+  const photoSession = usePhotoSession(form, 'BrandRecordEditor', params);
 
   return (
     <EditorScreen
       title={title}
       profileId={profileId}
       form={form}
-      onSave={(fields) => saveRecord({ profileId, recordId }, fields)}
+      onSave={async (fields) =>
+        photoSession.requirePhotosReady() && saveRecord({ profileId, recordId }, fields)
+      }
       onSaved={showLimitAfterSave}
       onInvalid={(names) => {
         if (names.some((name) => !REQUIRED_FIELD_NAMES.includes(name))) setIsExpanded(true);
@@ -97,7 +102,9 @@ function BrandRecordEditor({ title, params, record }: BrandRecordEditorProps): R
         isExpanded={isExpanded}
         onToggle={() => setIsExpanded(!isExpanded)}
       >
-        <OptionalBrandFields control={form.control} />
+        <PhotoSessionProvider session={photoSession}>
+          <OptionalBrandFields control={form.control} />
+        </PhotoSessionProvider>
       </ExpandableCard>
       {recordId === undefined && <RecordUsageCaption table="brandRecords" />}
     </EditorScreen>

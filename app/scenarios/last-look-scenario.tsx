@@ -1,7 +1,71 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import type { ScenarioViewProps } from '@/components/scenarios/scenario-frame';
+import { ListHeading } from '@/components/layout/list-heading';
+import { PagedList } from '@/components/layout/paged-list';
+import { ScenarioFrame, type ScenarioViewProps } from '@/components/scenarios/scenario-frame';
+import { LatestLookCard } from '@/components/style-records/latest-look-card';
+import { StyleRecordRow } from '@/components/style-records/style-record-row';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { EmptyState } from '@/components/ui/empty-state';
+import { RowGroup } from '@/components/ui/row-group';
+import { useNewStyleRecord } from '@/hooks/use-new-style-record';
+import { useStyleRecords } from '@/hooks/use-style-records';
+import { getScenarioStyleCategories } from '@/lib/scenarios';
 
-export function LastLookScenario(_props: ScenarioViewProps): ReactNode {
-  return null;
+export function LastLookScenario({ scenario, profile }: ScenarioViewProps): ReactNode {
+  const { t } = useTranslation();
+  const categories = getScenarioStyleCategories(scenario);
+  const recordsQuery = useStyleRecords({ profileId: profile.id, categories });
+  const openNewRecord = useNewStyleRecord(profile.id);
+  const latestRecord = recordsQuery.data?.[0];
+  const earlierRecords = recordsQuery.data?.slice(1);
+
+  const footer = recordsQuery.data && (
+    <ButtonRow>
+      {latestRecord && (
+        <Button
+          variant="secondary"
+          label={t('styling.sameAgain')}
+          onPress={() => openNewRecord({ sourceRecordId: latestRecord.id })}
+        />
+      )}
+      <Button
+        icon="plus"
+        label={t(latestRecord ? 'styling.newRecord' : 'styling.addFirstRecord')}
+        onPress={() => openNewRecord({ category: categories[0] })}
+      />
+    </ButtonRow>
+  );
+
+  const header = latestRecord ? (
+    <>
+      <LatestLookCard record={latestRecord} />
+      {earlierRecords?.length !== 0 && <ListHeading title={t('styling.earlier')} />}
+    </>
+  ) : (
+    <EmptyState
+      icon={scenario.icon}
+      tone={scenario.tone}
+      title={t('styling.empty.title')}
+      message={t('styling.empty.message')}
+    />
+  );
+
+  return (
+    <ScenarioFrame scenario={scenario} profile={profile} footer={footer}>
+      {() => (
+        <PagedList
+          query={{ ...recordsQuery, data: earlierRecords }}
+          header={header}
+          renderItem={(record) => (
+            <RowGroup>
+              <StyleRecordRow record={record} />
+            </RowGroup>
+          )}
+        />
+      )}
+    </ScenarioFrame>
+  );
 }

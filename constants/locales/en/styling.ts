@@ -1,1 +1,57 @@
-export const styling = {};
+export const styling = {
+  recent: {
+    look: { title: 'My looks', name: 'Look' },
+    outfit: { title: 'My outfits', name: 'Outfit' },
+    addCaption: 'A photo, and what you’d change next time',
+    showMore: 'Show more',
+  },
+  addFirstRecord: 'Add a look',
+  newRecord: 'New record',
+  sameAgain: 'Same again',
+  earlier: 'Earlier',
+  nextTime: 'Next time',
+  fullScreenHint: 'Shows it full screen',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  rating: '{{satisfaction}} out of 5 stars',
+  age: {
+    yesterday: 'Yesterday',
+    days_one: '{{count}} day ago',
+    days_other: '{{count}} days ago',
+    weeks_one: '{{count}} week ago',
+    weeks_other: '{{count}} weeks ago',
+    months_one: '{{count}} month ago',
+    months_other: '{{count}} months ago',
+    years_one: '{{count}} year ago',
+    years_other: '{{count}} years ago',
+  },
+  empty: {
+    title: 'Remember what worked',
+    message:
+      'Keep a photo, the colour code and what you’d change, then show it at your next appointment.',
+  },
+  fields: {
+    category: 'Type',
+    date: 'Date',
+    shop: 'Shop',
+    stylist: 'Stylist',
+    colourCode: 'Colour code',
+    satisfaction: 'How happy were you?',
+    nextTimeChange: 'What to change next time',
+  },
+  satisfactionLevels: {
+    veryLow: 'Never again',
+    low: 'Not great',
+    neutral: 'It was fine',
+    high: 'Liked it',
+    veryHigh: 'Loved it',
+  },
+  editor: {
+    newTitle: 'New styling record',
+    editTitle: 'Edit styling record',
+    colourCodePlaceholder: 'As on the tube or bottle',
+    previousNote: 'Your note from {{date}}',
+    deleteTitle: 'Delete this record?',
+    deleteMessage: '{{category}} from {{date}} will be deleted, with its notes and photos.',
+  },
+};

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoCarousel } from '@/components/photos/photo-carousel';
+import { NextTimePanel } from '@/components/style-records/next-time-panel';
+import { StarRating } from '@/components/style-records/star-rating';
+import { StyleDetailsPanel } from '@/components/style-records/style-details-panel';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { RECORD_TYPE_APPEARANCES } from '@/constants/appearance';
+import { SPACING } from '@/constants/theme';
+import { formatDate } from '@/lib/format/dates';
+import { formatElapsedTime } from '@/lib/format/elapsed-time';
+import { joinCaption } from '@/lib/format/text';
+import type { StyleRecord } from '@/lib/schemas/style-record';
+import { useFormat } from '@/providers/format-provider';
+
+export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
+  const { t } = useFormat();
+  const { profileId, photoNames, nextTimeChange, note } = record;
+
+  return (
+    <Card style={styles.card}>
+      {photoNames.length > 0 && (
+        // The key returns the carousel to its first page when an edit changes the photos.
+        <PhotoCarousel key={photoNames.join()} photoNames={photoNames} />
+      )}
+      <View style={styles.content}>
+        <LookHeading record={record} />
+        <StyleDetailsPanel record={record} />
+        {nextTimeChange !== null && (
+          <NextTimePanel
+            profileId={profileId}
+            label={t('styling.nextTime')}
+            text={nextTimeChange}
+          />
+        )}
+        {note !== null && (
+          <AppText color="secondaryText" numberOfLines={6}>
+            {note}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+function LookHeading({ record }: { record: StyleRecord }): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const navigation = useNavigation();
+  const { id, profileId, category, date } = record;
+  const title = t(`common.recordTypes.${category}`);
+
+  return (
+    <View style={styles.heading}>
+      {record.photoNames.length === 0 && <IconTile {...RECORD_TYPE_APPEARANCES[category]} />}
+      <View style={styles.titles}>
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <StarRating satisfaction={record.satisfaction} size={18} />
+        </View>
+        <AppText variant="caption">
+          {joinCaption([formatDate(date, format), formatElapsedTime(date, format)])}
+        </AppText>
+      </View>
+      <IconButton
+        icon="pencil-outline"
+        size={22}
+        accessibilityLabel={t('common.editNamed', { name: title })}
+        onPress={() => navigation.navigate('StyleRecordEditor', { profileId, recordId: id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  content: { padding: SPACING.lg, gap: SPACING.md },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginRight: -SPACING.sm,
+  },
+  titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});
