@@ -1,21 +1,29 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/providers/services-provider';
+import { isAccessGranted, useLock } from '@/providers/lock-provider';
 import { useToast } from '@/providers/toast-provider';
+import type { AuthenticationResult } from '@/services/app-services';
 
 /** Prompts, tells the user about any problem, and resolves to whether access is granted. */
 export function useAuthenticate(): () => Promise<boolean> {
-  const { t } = useTranslation();
-  const { authenticator } = useServices();
-  const showToast = useToast();
+  const { authenticate } = useLock();
+  const showResult = useShowAuthenticationResult();
 
   return async () => {
-    const result = await authenticator.authenticate(t('authentication.prompt'));
-    if (result === 'lockout' || result === 'failed') {
-      showToast({ kind: 'error', text: t(`authentication.${result}`) });
-    }
-    // Without a passcode every attempt fails, which would lock the owner out for good.
-    if (result === 'noPasscode') showToast({ kind: 'info', text: t('authentication.noPasscode') });
-    return result === 'success' || result === 'noPasscode';
+    const result = await authenticate();
+    showResult(result);
+    return isAccessGranted(result);
+  };
+}
+
+/** A success and a cancelled prompt need no message. */
+export function useShowAuthenticationResult(): (result: AuthenticationResult) => void {
+  const { t } = useTranslation();
+  const showToast = useToast();
+
+  return (result) => {
+    if (result === 'success' || result === 'cancelled') return;
+    const kind = result === 'noPasscode' ? 'info' : 'error';
+    showToast({ kind, text: t(`authentication.${result}`) });
   };
 }

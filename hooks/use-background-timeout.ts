@@ -5,8 +5,8 @@ import { hasBackgroundTimedOut } from '@/lib/background-timeout';
 
 /**
  * Calls onTimeout on return from a long stay in the background. 'inactive' is not timed, because
- * the Face ID prompt causes it. Call the returned function after a successful authentication:
- * before Android 11, the passcode screen moves the app to the background.
+ * the Face ID prompt causes it. The returned function restarts a running timer. Call it after a
+ * successful authentication: before Android 11, the passcode screen moves the app to the background.
  */
 export function useBackgroundTimeout(onTimeout: () => void): () => void {
   const backgroundTimeRef = useRef<number>(null);
@@ -20,6 +20,6 @@ export function useBackgroundTimeout(onTimeout: () => void): () => void {
   });
 
   return () => {
-    backgroundTimeRef.current = null;
+    if (backgroundTimeRef.current !== null) backgroundTimeRef.current = Date.now();
   };
 }

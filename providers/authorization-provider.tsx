@@ -28,7 +28,7 @@ export function AuthorizationProvider({ children }: PropsWithChildren): ReactNod
   const authenticate = useAuthenticate();
   const [isAuthorized, setIsAuthorized] = useState(false);
   const [revealedIds, setRevealedIds] = useState(NO_IDS);
-  const clearBackgroundTime = useBackgroundTimeout(() => setIsAuthorized(false));
+  const restartBackgroundTimer = useBackgroundTimeout(() => setIsAuthorized(false));
 
   useAppStateChange((state) => {
     if (state === 'background') setRevealedIds(NO_IDS);
@@ -47,7 +47,7 @@ export function AuthorizationProvider({ children }: PropsWithChildren): ReactNod
     if (isAuthorized) return true;
     const isAuthenticated = (await authenticate()) && navigation.isFocused();
     if (isAuthenticated) {
-      clearBackgroundTime();
+      restartBackgroundTimer();
       setIsAuthorized(true);
     }
     return isAuthenticated;

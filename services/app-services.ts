@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
+import type { WidgetContent, WidgetRow } from '@/lib/widget-content';
+
 /**
  * Everything that the app needs from its host. The release entry passes device adapters;
  * the dev entries and the tests pass fakes.
@@ -61,14 +63,7 @@ export type Billing = {
   getEntitlement: () => Promise<Entitlement>;
 };
 
-/** Widgets cannot translate or format, so `label` and `value` are final text. */
-export type WidgetRow = { fieldKey: string; label: string; value: string };
-
-export type WidgetContent = {
-  rows: WidgetRow[];
-  /** Shown under a dash when `rows` is empty. */
-  emptyHint: string;
-};
+export type { WidgetContent, WidgetRow };
 
 export type WidgetStore = {
   /** Replaces the content. Rejects more than four rows, or a fieldKey outside the allow-list. */
@@ -79,7 +74,7 @@ export type AuthenticationResult = 'success' | 'cancelled' | 'lockout' | 'noPass
 
 export type Authenticator = {
   /** Biometrics with passcode fallback. Concurrent calls share one prompt. */
-  authenticate: (promptMessage: string) => Promise<AuthenticationResult>;
+  authenticate: (promptMessage: string, cancelLabel?: string) => Promise<AuthenticationResult>;
 };
 
 export type ScreenProtection = {

@@ -25,6 +25,12 @@ export async function updateSettings(
   }
 }
 
+/** Restores the default of every setting but the lock and the background mask. */
+export async function resetNonPrivacySettings(store: KeyValueStore): Promise<void> {
+  const names = SETTING_NAMES.filter((name) => name !== 'lockEnabled' && name !== 'maskEnabled');
+  for (const name of names) await store.removeItem(getStorageKey(name));
+}
+
 function getStorageKey(name: keyof Settings): string {
   return `settings.${name}`;
 }

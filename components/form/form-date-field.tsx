@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
+import { useBackgroundTimeout } from '@/hooks/use-background-timeout';
 import { formatDay } from '@/lib/format/dates';
 import { useFormat } from '@/providers/format-provider';
 import { useServices } from '@/providers/services-provider';
@@ -38,6 +39,9 @@ export function FormDateField<Values extends FieldValues, Output>({
   const [isPicking, setIsPicking] = useState(false);
   const date = typeof field.value === 'string' && field.value !== '' ? field.value : null;
   const dateText = date ? formatDay(date, format) : t('editor.addDate');
+
+  // Android's dialog is a separate window, which would stay above the lock screen.
+  useBackgroundTimeout(() => setIsPicking(false));
 
   function togglePicker(): void {
     Keyboard.dismiss();

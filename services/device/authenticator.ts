@@ -13,8 +13,11 @@ import { logError } from '@/services/logging';
 export function createAuthenticator(): Authenticator {
   let pendingResult: Promise<AuthenticationResult> | null = null;
 
-  function authenticate(promptMessage: string): Promise<AuthenticationResult> {
-    pendingResult ??= showPrompt(promptMessage)
+  function authenticate(
+    promptMessage: string,
+    cancelLabel?: string,
+  ): Promise<AuthenticationResult> {
+    pendingResult ??= showPrompt(promptMessage, cancelLabel)
       .catch(reportFailure)
       .finally(() => {
         pendingResult = null;
@@ -25,7 +28,10 @@ export function createAuthenticator(): Authenticator {
   return { authenticate };
 }
 
-async function showPrompt(promptMessage: string): Promise<AuthenticationResult> {
+async function showPrompt(
+  promptMessage: string,
+  cancelLabel?: string,
+): Promise<AuthenticationResult> {
   // 'noPasscode' unlocks the app, so only the security level decides it: Android also reports
   // the error 'not_enrolled' for a phone that has a passcode and no biometrics.
   if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) {
@@ -35,7 +41,7 @@ async function showPrompt(promptMessage: string): Promise<AuthenticationResult> 
     // An interrupted prompt can leave a native flag set, which cancels every later prompt.
     await cancelAuthenticate();
   }
-  const result = await authenticateAsync({ promptMessage });
+  const result = await authenticateAsync({ promptMessage, cancelLabel });
   return result.success ? 'success' : mapError(result.error);
 }
 

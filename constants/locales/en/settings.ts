@@ -1,1 +1,93 @@
-export const settings = {};
+export const settings = {
+  sections: { privacy: 'Privacy', notebook: 'Notebook', data: 'Your data' },
+  version: 'Fitfolio {{version}}',
+  lock: {
+    title: 'App lock',
+    caption: 'Asks again after {{seconds}} seconds away',
+    noPasscodeTitle: 'Set a passcode first',
+    noPasscodeMessage:
+      'The app lock uses your phone’s passcode, face or fingerprint. Set a passcode in your phone’s settings, then turn the lock on.',
+  },
+  mask: {
+    title: 'Hide in app switcher',
+    caption: 'Covers the screen when you leave',
+    androidCaption: 'Covers the screen when you leave, and blocks screenshots',
+  },
+  privacyCaption: 'What is stored, and where',
+  profiles: {
+    title: 'Profiles',
+    selfOnly: 'Just you so far',
+    count_one: '{{count}} profile',
+    count_other: '{{count}} profiles',
+  },
+  scenarios: { title: 'Scenarios', caption: '{{visibleCount}} of {{totalCount}} shown on Home' },
+  export: { title: 'Export', caption: 'Text, JSON or CSV' },
+  import: { title: 'Import a backup', caption: 'See what is in it first' },
+  localOnly:
+    'Your notebook exists only on this phone. Export it to keep a copy, or to move to a new phone.',
+  units: {
+    title: 'Units and sizes',
+    summary: '{{unit}} · {{system}}',
+    lengthUnit: 'Lengths',
+    lengthUnits: { cm: 'Centimetres', in: 'Inches' },
+    lengthHint: 'This changes how lengths are shown. What you entered stays exactly as it is.',
+    sizeSystem: 'Preferred size system',
+    sizeSystemHint: 'Shown first when you have a size in more than one system.',
+    namedSizingGroup: 'Sizing group for {{name}}',
+    sizingGroupHint:
+      'Chooses the size charts behind estimates. Sizes you have recorded don’t change.',
+  },
+  widget: {
+    title: 'Widget',
+    noneChosen: 'No sizes chosen',
+    chosenCount: '{{selectedCount}} of {{limit}} sizes chosen',
+    preview: 'Widget preview',
+    visibility: 'Anyone who sees the widget can read it, even with the app lock on.',
+    recorded: 'Your sizes',
+    unrecorded: 'Not recorded yet',
+    fieldCount_one: '{{count}} size',
+    fieldCount_other: '{{count}} sizes',
+    sensitiveCaption: 'Private, so the widget can’t show it',
+    refusals: {
+      limitReached: 'The widget holds {{limit}} sizes. Untick one to make room.',
+      sensitive: 'You marked this size private, so it can’t go on the widget.',
+    },
+    addHint:
+      'To add the widget, touch and hold your home screen, open the list of widgets and choose Fitfolio.',
+    writeFailed: 'The widget couldn’t be updated, so it may show older sizes.',
+    emptyHint: 'Choose sizes in Settings',
+    /** A widget row has room for about 12 characters. */
+    shortLabels: {
+      shoulderWidth: 'Shoulders',
+      sleeveLength: 'Sleeve',
+      ringCircumference: 'Finger',
+      bottomSizeJeans: 'Jeans',
+    },
+  },
+  deleteAll: {
+    title: 'Delete all data',
+    caption: 'Empties Fitfolio on this phone',
+    warningTitle: 'This can’t be undone',
+    warning:
+      'Every profile, size, record, photo, detail and setting is deleted from this phone, and the widget is cleared. There is no other copy.',
+    subscriptionNote: 'This doesn’t cancel your Premium subscription.',
+    exportTitle: 'Export first',
+    exportCaption: 'Keep a copy you can import later',
+    confirmWord: 'DELETE',
+    confirmLabel: 'Type {{word}} to confirm',
+    action: 'Delete everything',
+    done: 'Everything was deleted',
+    incompleteTitle: 'Some things couldn’t be deleted',
+    incomplete: 'These are still on this phone. Everything else is gone.',
+    tryAgain: 'Try again',
+    remaining: {
+      database: 'Your sizes, records and details',
+      vacuum: 'Traces of deleted entries in the notebook’s file',
+      photos: 'Some photos',
+      imageCaches: 'Photo previews',
+      temporaryFiles: 'Temporary files, such as earlier exports',
+      settings: 'Some settings, such as the app lock',
+      widget: 'The sizes on the widget',
+    },
+  },
+};
