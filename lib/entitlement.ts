@@ -17,3 +17,14 @@ export function isPremiumActive(entitlement: CachedEntitlement | null, now: Date
 export function canCreateRecord(recordCount: number, isPremium: boolean): boolean {
   return isPremium || recordCount < FREE_RECORD_LIMIT;
 }
+
+/** Whether the cache holds an answer from after requestedAt. A future one means a changed clock. */
+export function isCheckedSince(
+  entitlement: CachedEntitlement | null,
+  requestedAt: Date,
+  now: Date,
+): boolean {
+  if (!entitlement) return false;
+  const lastCheckedMs = Date.parse(entitlement.lastCheckedAt);
+  return lastCheckedMs > requestedAt.getTime() && lastCheckedMs <= now.getTime();
+}

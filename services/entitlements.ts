@@ -13,14 +13,18 @@ export async function getCachedEntitlement(db: Database): Promise<CachedEntitlem
   return row ? { ...row, premiumActive: Boolean(row.premiumActive) } : null;
 }
 
-export async function cacheEntitlement(db: Database, entitlement: Entitlement): Promise<void> {
+export async function cacheEntitlement(
+  db: Database,
+  entitlement: Entitlement,
+  checkedAt = new Date(),
+): Promise<void> {
   await db
     .replaceInto('entitlement')
     .values({
       id: 1,
       premiumActive: Number(entitlement.premiumActive),
       expiresAt: entitlement.expiresAt,
-      lastCheckedAt: new Date().toISOString(),
+      lastCheckedAt: checkedAt.toISOString(),
     })
     .execute();
 }

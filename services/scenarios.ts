@@ -1,6 +1,12 @@
-import { arrangeScenarios, type Scenario } from '@/lib/scenarios';
-import { fieldKeysSchema, recordTypesSchema } from '@/lib/schemas/scenario';
+import { arrangeScenarios, type Scenario, type ScenarioLayoutEntry } from '@/lib/scenarios';
+import {
+  customScenarioSchema,
+  fieldKeysSchema,
+  recordTypesSchema,
+  type CustomScenarioInput,
+} from '@/lib/schemas/scenario';
 import type { Database } from '@/services/database/tables';
+import { assertPremium } from '@/services/entitlements';
 
 /** Built-in and custom scenarios in the user's order, hidden ones included. */
 export async function listScenarios(db: Database): Promise<Scenario[]> {
@@ -18,4 +24,43 @@ export async function listScenarios(db: Database): Promise<Scenario[]> {
     })),
     layoutRows.map(({ id, hidden }) => ({ id, hidden: Boolean(hidden) })),
   );
+}
+
+export function saveScenarioLayout(db: Database, layout: ScenarioLayoutEntry[]): Promise<void> {
+  const rows = layout.map(({ id, hidden }, position) => ({ id, position, hidden: Number(hidden) }));
+  return db.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('scenarioLayout').execute();
+    if (rows.length > 0) await transaction.insertInto('scenarioLayout').values(rows).execute();
+  });
+}
+
+/** Resolves to the scenario's id. Without a scenarioId it creates one, which needs Premium. */
+export async function saveCustomScenario(
+  db: Database,
+  scenarioId: string | undefined,
+  input: CustomScenarioInput,
+): Promise<string> {
+  const { fieldKeys, recordTypes, ...fields } = customScenarioSchema.parse(input);
+  const columns = {
+    ...fields,
+    fieldKeys: JSON.stringify(fieldKeys),
+    recordTypes: JSON.stringify(recordTypes),
+  };
+  if (scenarioId !== undefined) {
+    const query = db.updateTable('customScenarios').set(columns).where('id', '=', scenarioId);
+    return (await query.returning('id').executeTakeFirstOrThrow()).id;
+  }
+
+  await assertPremium(db, 'customScenarios');
+  const query = db
+    .insertInto('customScenarios')
+    .values({ ...columns, createdAt: new Date().toISOString() });
+  return (await query.returning('id').executeTakeFirstOrThrow()).id;
+}
+
+export function deleteCustomScenario(db: Database, scenarioId: string): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('customScenarios').where('id', '=', scenarioId).execute();
+    await transaction.deleteFrom('scenarioLayout').where('id', '=', scenarioId).execute();
+  });
 }

@@ -1,0 +1,265 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { BillingBehaviour } from '@/dev/billing.fake';
+import { unavailableBilling } from '@/services/device/unavailable-billing';
+import { hasPremium } from '@/services/entitlements';
+import { press, renderApp, spendTimeInBackground } from '@/tests/render-app';
+import { seedBrandRecord } from '@/tests/seed';
+import {
+  createTestContext,
+  failStatements,
+  grantPremium,
+  type TestContext,
+} from '@/tests/test-context';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function openSettings(seededContext?: TestContext) {
+  const context = await renderApp(seededContext);
+  await press('Settings', 'tab');
+  return context;
+}
+
+async function openPaywall(seededContext?: TestContext) {
+  const context = await openSettings(seededContext);
+  await press(/^Free plan/);
+  return context;
+}
+
+async function createPremiumContext() {
+  const context = await createTestContext();
+  await grantPremium(context);
+  return context;
+}
+
+async function setBehaviour({ billing }: TestContext, behaviour: BillingBehaviour) {
+  await act(async () => billing.setBehaviour(behaviour));
+}
+
+async function startSlowPurchase() {
+  const context = await openPaywall();
+  await screen.findByText('Start free month');
+  await setBehaviour(context, 'delay');
+  await press('Start free month');
+  return context;
+}
+
+function findPremiumRow() {
+  return screen.findByRole('button', { name: /^Premium/ });
+}
+
+describe('Settings', () => {
+  test('shows the usage of the free plan', async () => {
+    const context = await createTestContext();
+    await seedBrandRecord(context);
+
+    await openSettings(context);
+
+    expect(await screen.findByText('1 of 10 brand · 0 of 10 styling records')).toBeOnTheScreen();
+  });
+
+  test('shows the renewal date of a subscription', async () => {
+    await openSettings(await createPremiumContext());
+
+    expect(await findPremiumRow()).toHaveTextContent(/Renews 10 Feb 2027/);
+  });
+});
+
+describe('plans', () => {
+  test('the monthly plan is selected, with its trial and renewal terms', async () => {
+    await openPaywall();
+
+    expect(await screen.findByRole('radio', { name: /^Monthly.*\$1\.99/ })).toBeChecked();
+    expect(screen.getByText(/^Free for a month, then .*1\.99 a month until/)).toBeOnTheScreen();
+  });
+
+  test('a slow store shows progress, and Cancel returns', async () => {
+    const context = await createTestContext();
+    context.billing.setBehaviour('delay');
+    await openPaywall(context);
+    await screen.findByText('Loading plans…');
+
+    await press('Cancel');
+
+    expect(await screen.findByRole('button', { name: /^Free plan/ })).toBeOnTheScreen();
+  });
+
+  test('offline, Retry loads the plans once the network is back', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const context = await createTestContext();
+    context.billing.setBehaviour('networkError');
+    await openPaywall(context);
+    await screen.findByText('You seem to be offline');
+
+    await setBehaviour(context, 'succeed');
+    await press('Retry');
+
+    expect(await screen.findByRole('radio', { name: /^Yearly/ })).toBeOnTheScreen();
+  });
+
+  test('the release Billing reports the store as unavailable and offers no purchase', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const context = await createTestContext();
+    Object.assign(context.billing, unavailableBilling);
+
+    await openPaywall(context);
+
+    expect(await screen.findByText('The store isn’t available')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  test('a subscriber sees the subscription instead', async () => {
+    await openSettings(await createPremiumContext());
+
+    await press(/^Premium/);
+
+    expect(await screen.findByRole('heading', { name: 'You have Premium' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+});
+
+describe('purchase', () => {
+  test('buys the selected plan and returns to the previous screen', async () => {
+    await openPaywall();
+
+    await press(/^Yearly/, 'radio');
+    await press('Subscribe');
+
+    expect(await findPremiumRow()).toHaveTextContent(/Renews 10 Jan 2028/);
+  });
+
+  test('a double tap sends one request', async () => {
+    const { billing } = await openPaywall();
+    const purchase = jest.spyOn(billing, 'purchase');
+    const button = await screen.findByRole('button', { name: 'Start free month' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await findPremiumRow();
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['networkError', /couldn’t be reached/],
+    ['refuse', /didn’t accept that/],
+    ['unavailable', /isn’t available/],
+  ] as const)('%s shows a message and grants nothing', async (behaviour, message) => {
+    const context = await startSlowPurchase();
+
+    await setBehaviour(context, behaviour);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(await hasPremium(context.db)).toBe(false);
+  });
+
+  test('a purchase that the store has not confirmed says so', async () => {
+    const { billing } = await openPaywall();
+    jest.spyOn(billing, 'purchase').mockResolvedValue({ premiumActive: false, expiresAt: null });
+
+    await press('Start free month');
+
+    expect(await screen.findByText(/hasn’t confirmed this yet/)).toBeOnTheScreen();
+  });
+
+  test('a purchase that cannot be cached points to Restore', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const context = await openPaywall();
+    failStatements(context, /into "entitlement"/);
+
+    await press('Start free month');
+
+    expect(await screen.findByText(/If you were charged, tap Restore/)).toBeOnTheScreen();
+  });
+
+  test('Cancel stops waiting and enables the button again', async () => {
+    await startSlowPurchase();
+
+    await press('Cancel');
+
+    expect(screen.queryByText('Waiting for the store…')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Start free month' })).toBeEnabled();
+  });
+
+  test.each(['Cancel', 'Close'])('one that completes after %s is honoured', async (buttonName) => {
+    const context = await startSlowPurchase();
+    await press(buttonName);
+
+    await setBehaviour(context, 'succeed');
+
+    expect(await findPremiumRow()).toBeOnTheScreen();
+  });
+});
+
+describe('restore', () => {
+  test('brings back an earlier subscription', async () => {
+    const { billing } = await openPaywall();
+    billing.restorablePlanId = 'yearly';
+
+    await press('Restore purchases');
+
+    expect(await findPremiumRow()).toBeOnTheScreen();
+  });
+
+  test('says when there is nothing to restore', async () => {
+    await openPaywall();
+
+    await press('Restore purchases');
+
+    expect(await screen.findByText(/no subscription to restore/)).toBeOnTheScreen();
+  });
+});
+
+describe('refresh', () => {
+  test('a subscription is found at launch', async () => {
+    const context = await createTestContext();
+    context.billing.subscribe();
+
+    await openSettings(context);
+
+    expect(await findPremiumRow()).toBeOnTheScreen();
+  });
+
+  test('an expiry is found on return to the foreground', async () => {
+    const { billing } = await openSettings(await createPremiumContext());
+    billing.expire();
+
+    await spendTimeInBackground(DAY_MS);
+
+    expect(await screen.findByText('Free plan')).toBeOnTheScreen();
+  });
+
+  test('offline, Premium lasts within seven days', async () => {
+    const context = await openSettings(await createPremiumContext());
+    await setBehaviour(context, 'networkError');
+
+    await spendTimeInBackground(6.9 * DAY_MS);
+
+    expect(await findPremiumRow()).toBeOnTheScreen();
+  });
+
+  test.each(['networkError', 'delay'] as const)(
+    'with %s, Premium ends after seven days',
+    async (behaviour) => {
+      const context = await openSettings(await createPremiumContext());
+      await setBehaviour(context, behaviour);
+
+      await spendTimeInBackground(7.1 * DAY_MS);
+
+      expect(await screen.findByText('Go online to confirm your Premium')).toBeOnTheScreen();
+    },
+  );
+
+  test('an unchanged entitlement makes no screen read again', async () => {
+    const { connection } = await renderApp(await createPremiumContext());
+    const runStatement = jest.spyOn(connection, 'getAllAsync');
+
+    await spendTimeInBackground(1000);
+
+    const statements = runStatement.mock.calls.map(([sql]) => sql);
+    expect(statements).toContainEqual(expect.stringContaining('into "entitlement"'));
+    expect(statements.filter((sql) => !sql.includes('"entitlement"'))).toEqual([]);
+  });
+});
