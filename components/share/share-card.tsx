@@ -1,0 +1,81 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { PhotoImage } from '@/components/photos/photo-image';
+import {
+  CardBrandSizes,
+  CardEstimates,
+  CardParagraph,
+  CardTable,
+  CardTiles,
+} from '@/components/share/card-blocks';
+import { AppText } from '@/components/ui/app-text';
+import { Divider } from '@/components/ui/divider';
+import { Hero } from '@/components/ui/hero';
+import { Icon } from '@/components/ui/icon';
+import { TapeTicks } from '@/components/ui/tape-ticks';
+import { SPACING } from '@/constants/theme';
+import type { ShareContent } from '@/lib/share/content';
+import { useTheme } from '@/providers/theme-provider';
+
+type ShareCardProps = {
+  ref: Ref<View>;
+  content: ShareContent;
+  onLayout: (event: LayoutChangeEvent) => void;
+  onPhotoLoadEnd: () => void;
+};
+
+/** The captured view. It is square-cornered and opaque: some apps show transparency as black. */
+export function ShareCard({ ref, content, onLayout, onPhotoLoadEnd }: ShareCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { title, subtitle, photoName, tables, tiles, paragraphs, estimates, brandSizes } = content;
+
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      onLayout={onLayout}
+      style={{ backgroundColor: colors.surface }}
+    >
+      <Hero style={styles.hero}>
+        <View>
+          <AppText role="heading" variant="display" color="onHero">
+            {title}
+          </AppText>
+          <AppText variant="captionLabel" color="onHero">
+            {subtitle}
+          </AppText>
+        </View>
+        <TapeTicks />
+      </Hero>
+      {photoName !== null && (
+        <PhotoImage photoName={photoName} style={styles.photo} onLoadEnd={onPhotoLoadEnd} />
+      )}
+      <View style={styles.body}>
+        {tables.map((table) => (
+          <CardTable key={table.id} table={table} />
+        ))}
+        {tiles.length > 0 && <CardTiles tiles={tiles} />}
+        {paragraphs.map((paragraph) => (
+          <CardParagraph key={paragraph.label} {...paragraph} />
+        ))}
+        {estimates.length > 0 && <CardEstimates estimates={estimates} />}
+        {brandSizes.length > 0 && <CardBrandSizes brandSizes={brandSizes} />}
+        <Divider />
+        <View style={styles.signature}>
+          <Icon name="tape-measure" color="accent" size={18} />
+          <AppText variant="caption">{t('common.appName')}</AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: SPACING.xl, gap: SPACING.xl },
+  photo: { width: '100%', aspectRatio: 1 },
+  body: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.lg },
+  signature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});
