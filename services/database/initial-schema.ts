@@ -49,6 +49,7 @@ export const INITIAL_SCHEMA = [
     noticePeriod text not null
   )`,
   'create index documentsByExpiry on documents (profileId, expiresAt)',
+  'create index documentsByDate on documents (profileId, expiresAt || createdAt || id)',
 
   `create table brandRecords (${PROFILE_ROW_COLUMNS},
     brand text not null,
@@ -70,9 +71,13 @@ export const INITIAL_SCHEMA = [
     searchText text not null,
     sortKey text generated always as (recordDate || createdAt || id) stored
   )`,
-  'create index brandRecordsByDate on brandRecords (profileId, sortKey)',
+  // The columns after sortKey let search test a row without reading it from the table.
+  `create index brandRecordsByDate
+    on brandRecords (profileId, sortKey, itemType, fit, cutTendency, searchText)`,
   'create index brandRecordsByType on brandRecords (profileId, itemType, sortKey)',
-  'create index brandRecordsByBrand on brandRecords (profileId, brandKey, itemType, sortKey)',
+  'create index brandRecordsByBrand on brandRecords (profileId, brandKey, sortKey, itemType)',
+  `create index brandRecordsByBrandAndType
+    on brandRecords (profileId, brandKey, itemType, sortKey)`,
 
   `create table styleRecords (${PROFILE_ROW_COLUMNS},
     category text not null,
@@ -87,7 +92,7 @@ export const INITIAL_SCHEMA = [
     searchText text not null,
     sortKey text generated always as (date || createdAt || id) stored
   )`,
-  'create index styleRecordsByDate on styleRecords (profileId, sortKey)',
+  'create index styleRecordsByDate on styleRecords (profileId, sortKey, category, searchText)',
   'create index styleRecordsByCategory on styleRecords (profileId, category, sortKey)',
 
   `create table customScenarios (${ROW_COLUMNS},

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+
+import { PAGE_SIZE } from '@/constants/limits';
+import { useProfileValues } from '@/hooks/use-profiles';
+import { useServiceQuery } from '@/hooks/use-service-query';
+import type { Profile } from '@/lib/schemas/profile';
+import { listSearchCandidates, type SearchCandidate } from '@/lib/search/candidates';
+import {
+  getGroupLimit,
+  type GroupLimits,
+  type SearchGroup,
+  type SearchItem,
+} from '@/lib/search/groups';
+import { createTermFilterBuilder, parseSearchTerms } from '@/lib/search/query';
+import { listSearchItems } from '@/lib/search/results';
+import { useFormat } from '@/providers/format-provider';
+import { searchRecords } from '@/services/search';
+
+/** terms are those that items matched. They lag behind the query while it is being read. */
+export type SearchResults = { terms: string[]; items: SearchItem[] };
+
+type SearchQuery<Data> = {
+  data: Data | undefined;
+  isError: boolean;
+  refetch: () => Promise<unknown>;
+};
+
+type Search = SearchQuery<SearchResults> & { showMore: (group: SearchGroup) => void };
+
+const INITIAL_LIMITS: GroupLimits = {};
+
+export function useSearch(profile: Profile, query: string): Search {
+  const format = useFormat();
+  const [expansion, setExpansion] = useState({ query, limits: INITIAL_LIMITS });
+  const limits = expansion.query === query ? expansion.limits : INITIAL_LIMITS;
+
+  const buildTermFilter = useTermFilterBuilder();
+  const request = {
+    profileId: profile.id,
+    filters: parseSearchTerms(query).map(buildTermFilter),
+    limits,
+  };
+  const candidates = useSearchCandidates(profile);
+  const {
+    data: matches,
+    isError,
+    refetch,
+  } = useServiceQuery(['search', request], ({ db }) => searchRecords(db, request), {
+    shouldKeepPreviousData: true,
+  });
+
+  function showMore(group: SearchGroup): void {
+    const limit = getGroupLimit(matches?.limits ?? limits, group) + PAGE_SIZE;
+    setExpansion({ query, limits: { ...limits, [group]: limit } });
+  }
+
+  return {
+    data: matches &&
+      candidates.data && {
+        terms: matches.terms,
+        items: listSearchItems(candidates.data, matches, format),
+      },
+    isError: isError || candidates.isError,
+    refetch: () => Promise.all([refetch(), candidates.refetch()]),
+    showMore,
+  };
+}
+
+// These are hooks of their own so that React Compiler keeps their results across keystrokes.
+
+function useTermFilterBuilder(): ReturnType<typeof createTermFilterBuilder> {
+  return createTermFilterBuilder(useFormat().t);
+}
+
+function useSearchCandidates({ id, kind }: Profile): SearchQuery<SearchCandidate[][]> {
+  const format = useFormat();
+  const { data: values, isError, refetch } = useProfileValues(id);
+  return { data: values && listSearchCandidates(kind, values, format), isError, refetch };
+}
