@@ -34,7 +34,7 @@ export type StackParamList = {
   QuickStart: ProfileParams;
   SizeConverter: ProfileParams & { categories: SizeCategory[] };
   CounterCard: ProfileParams & { title: string; items: CounterItem[]; isSensitive?: boolean };
-  PrescriptionCard: ProfileParams;
+  PrescriptionCard: ProfileParams & { lensType: LensType };
   /** The advice for itemType comes first. */
   Brand: ProfileParams & { brand: string; itemType?: ItemType };
   PhotoViewer: { photoNames: string[]; initialIndex: number };

@@ -34,6 +34,8 @@ export type StyleCategory = (typeof STYLE_CATEGORIES)[number];
 export const RECORD_TYPES = [...ITEM_TYPES, ...STYLE_CATEGORIES] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
 
+export const PET_RECORD_TYPES: RecordType[] = ['tops', 'other', 'haircut', 'outfit'];
+
 export const PREFERENCE_CATEGORIES = ['allergy', 'drink', 'food', 'gift', 'other'] as const;
 export type PreferenceCategory = (typeof PREFERENCE_CATEGORIES)[number];
 

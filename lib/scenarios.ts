@@ -18,6 +18,7 @@ import {
 } from '@/constants/scenarios';
 import type { SizeCategory } from '@/constants/sizes';
 import { getSizeKeys, isFieldApplicable, isSizeKey } from '@/lib/fields';
+import { filterRecordTypes } from '@/lib/record-types';
 import type { CustomScenarioFields } from '@/lib/schemas/scenario';
 
 type ScenarioBase = Appearance & {
@@ -56,7 +57,10 @@ export function arrangeScenarios(
 export function isScenarioApplicable(scenario: Scenario, profileKind: ProfileKind): boolean {
   if (scenario.builtIn)
     return profileKind !== 'pet' || BUILT_IN_SCENARIOS[scenario.id].appliesToPets;
-  return scenario.recordTypes.length > 0 || getScenarioFieldKeys(scenario, profileKind).length > 0;
+  return (
+    filterRecordTypes(scenario.recordTypes, profileKind).length > 0 ||
+    getScenarioFieldKeys(scenario, profileKind).length > 0
+  );
 }
 
 export function getScenarioFieldKeys(scenario: Scenario, profileKind: ProfileKind): FieldKey[] {

@@ -1,3 +1,4 @@
+import { omitSupersededValues } from '@/lib/prescription';
 import type { ProfileValues } from '@/lib/profile-values';
 import type { Database } from '@/services/database/tables';
 import { getCurrentMeasurements } from '@/services/measurements';
@@ -25,7 +26,7 @@ export async function getProfileValues(db: Database, profileId: string): Promise
       .execute(),
   ]);
   return {
-    measurements,
+    measurements: omitSupersededValues(measurements),
     preferences,
     details: details.map((row) => ({ ...row, sensitive: Boolean(row.sensitive) })),
     documents,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { BrandFormControl } from '@/components/brand-records/brand-form-control';
@@ -9,11 +10,15 @@ import { FormTextField } from '@/components/form/form-text-field';
 import { SuggestionChips } from '@/components/form/suggestion-chips';
 import { ITEM_TYPES } from '@/constants/records';
 import { useBrandSuggestions } from '@/hooks/use-brand-records';
+import { useProfile } from '@/hooks/use-profiles';
+import { filterRecordTypes } from '@/lib/record-types';
 
 type RequiredBrandFieldsProps = { control: BrandFormControl; profileId: string };
 
 export function RequiredBrandFields({ control, profileId }: RequiredBrandFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { kind } = useProfile(profileId);
+  const { defaultValues } = useFormState({ control });
   return (
     <FormCard>
       <FormTextField
@@ -30,7 +35,7 @@ export function RequiredBrandFields({ control, profileId }: RequiredBrandFieldsP
         control={control}
         name="itemType"
         label={t('brands.editor.type')}
-        values={ITEM_TYPES}
+        values={filterRecordTypes(ITEM_TYPES, kind, defaultValues?.itemType)}
         getLabel={(itemType) => t(`common.recordTypes.${itemType}`)}
       />
       <FormTextField

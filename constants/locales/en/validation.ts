@@ -13,6 +13,8 @@ export const validation = {
   powerInHundredths: 'Did you mean {{suggestion}}? Enter it with the decimal point.',
   unsignedPowerInHundredths:
     'Did you mean {{negative}} (short-sighted) or {{suggestion}} (long-sighted)? Enter it with the decimal point.',
+  signRequired: 'Choose − or +, as it’s written on the prescription.',
+  prescriptionEmpty: 'Enter at least one value from the prescription.',
   axisRequired: 'A cylinder needs its axis, from 0 to 180.',
   cylinderRequired: 'An axis needs its cylinder.',
   invalidPrice: 'Enter a price of 0 or more, such as 19.90 or 1299, without a thousands separator.',
