@@ -27,7 +27,26 @@ export function formatLensPower(power: number): string {
   return `${power < 0 ? '−' : '+'}${digits}`;
 }
 
-export type LensType = 'glasses' | 'contacts';
+export const POWER_SIGNS = ['−', '+'] as const;
+export type PowerSign = (typeof POWER_SIGNS)[number];
+
+const SIGN_PATTERN = /^\s*[-−–－+＋]\s*/;
+
+export function isSignedField({ min }: OpticalField): boolean {
+  return min < 0;
+}
+
+export function getPowerSign(text: string): PowerSign | null {
+  if (!SIGN_PATTERN.test(text)) return null;
+  return normalizeNumberText(text).startsWith('-') ? '−' : '+';
+}
+
+export function removePowerSign(text: string): string {
+  return text.replace(SIGN_PATTERN, '').trim();
+}
+
+export const LENS_TYPES = ['glasses', 'contacts'] as const;
+export type LensType = (typeof LENS_TYPES)[number];
 
 export function getLensType(key: OpticalKey): LensType {
   return key.startsWith('contact') ? 'contacts' : 'glasses';

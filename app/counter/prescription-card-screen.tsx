@@ -1,5 +1,46 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-export function PrescriptionCardScreen(): ReactNode {
-  return null;
+import type { RouteProps } from '@/app/routes';
+import { CounterFrame } from '@/components/counter/counter-frame';
+import { EditorLoader } from '@/components/layout/editor-loader';
+import { PrescriptionGrid } from '@/components/prescriptions/prescription-grid';
+import { AppText } from '@/components/ui/app-text';
+import { useProfileValues } from '@/hooks/use-profiles';
+import { formatPrescription, formatPrescriptionDate } from '@/lib/format/prescriptions';
+import { findCurrentPrescription } from '@/lib/prescription';
+import { useFormat } from '@/providers/format-provider';
+
+export function PrescriptionCardScreen({ route }: RouteProps<'PrescriptionCard'>): ReactNode {
+  const { profileId, lensType } = route.params;
+  const format = useFormat();
+  const valuesQuery = useProfileValues(profileId);
+  const title = format.t(`fields.lensTypes.${lensType}`);
+
+  return (
+    <EditorLoader title={title} query={valuesQuery}>
+      {({ measurements }) => {
+        const prescription = findCurrentPrescription(measurements, lensType);
+        return (
+          prescription && (
+            <CounterFrame
+              title={title}
+              profileId={profileId}
+              clipboardText={formatPrescription(prescription, format)}
+              isSensitive={prescription.sensitive}
+            >
+              <PrescriptionGrid prescription={prescription} size="large" />
+              <AppText variant="title" color="secondaryText" style={styles.date}>
+                {formatPrescriptionDate(prescription, format)}
+              </AppText>
+            </CounterFrame>
+          )
+        );
+      }}
+    </EditorLoader>
+  );
 }
+
+const styles = StyleSheet.create({
+  date: { textAlign: 'center' },
+});

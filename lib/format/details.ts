@@ -24,6 +24,18 @@ export function formatMaskedDetail(detail: DetailFields, format: FormatContext):
   return DETAIL_FIELDS[detail.key].inputType === 'date' ? MASK : maskText(detail.value);
 }
 
+/** One "label: value" line for each detail, sensitive or not. */
+export function formatDetailList(details: DetailFields[], format: FormatContext): string {
+  return details
+    .map((detail) =>
+      format.t('formats.labelledValue', {
+        label: getDetailLabel(detail, format.t),
+        value: formatDetail(detail, format),
+      }),
+    )
+    .join('\n');
+}
+
 export function formatDocumentNumber({ last4 }: DocumentFields): string | null {
   return last4 === null ? null : `${MASK} ${last4}`;
 }
@@ -31,4 +43,13 @@ export function formatDocumentNumber({ last4 }: DocumentFields): string | null {
 export function formatExpiry({ status, daysLeft }: Expiry, t: TFunction): string {
   if (status === 'expired') return t('common.expired');
   return daysLeft === 0 ? t('common.expiresToday') : t('common.daysLeft', { count: daysLeft });
+}
+
+const MAX_EXCERPT_LENGTH = 60;
+
+/** Names an entry in a question, where a text of 4,000 characters would not fit. */
+export function formatExcerpt(text: string): string {
+  const characters = [...text];
+  if (characters.length <= MAX_EXCERPT_LENGTH) return text;
+  return `${characters.slice(0, MAX_EXCERPT_LENGTH).join('').trimEnd()}…`;
 }

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { ErrorState } from '@/components/ui/error-state';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { TextButton } from '@/components/ui/text-button';
+import { usePrescriptionHistory } from '@/hooks/use-prescriptions';
+import type { CalendarDate } from '@/lib/calendar-date';
+import { formatDate } from '@/lib/format/dates';
+import { formatPrescriptionLines } from '@/lib/format/prescriptions';
+import { useFormat } from '@/providers/format-provider';
+import type { LensTarget } from '@/services/prescriptions';
+
+type PrescriptionHistoryProps = LensTarget & { onSelect: (measuredAt: CalendarDate) => void };
+
+export function PrescriptionHistory({ onSelect, ...target }: PrescriptionHistoryProps): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const {
+    data: history = [],
+    isError,
+    refetch,
+    hasNextPage,
+    loadNextPage,
+  } = usePrescriptionHistory(target);
+
+  if (isError) return <ErrorState onRetry={() => void refetch()} />;
+  if (history.length === 0) return null;
+
+  return (
+    <Section title={t('common.history')}>
+      <RowGroup>
+        {history.map((prescription) => (
+          <ListRow
+            key={prescription.measuredAt}
+            title={formatDate(prescription.measuredAt, format)}
+            caption={formatPrescriptionLines(prescription, format).join('\n')}
+            accessibilityHint={t('common.editHint')}
+            onPress={() => onSelect(prescription.measuredAt)}
+          />
+        ))}
+      </RowGroup>
+      {hasNextPage && <TextButton label={t('measurements.showEarlier')} onPress={loadNextPage} />}
+    </Section>
+  );
+}

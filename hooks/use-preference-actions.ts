@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useCopy } from '@/hooks/use-copy';
+import { getPreferenceCounterItems } from '@/lib/profile-entries';
+import type { Preference } from '@/lib/schemas/preference';
+
+type PreferenceActions = { edit: () => void; copy: () => void; enlarge: () => void };
+
+/** preferences holds every preference of the profile, for the allergies on the full-screen card. */
+export function usePreferenceActions(
+  preference: Preference,
+  preferences: Preference[],
+): PreferenceActions {
+  const { id, profileId, category, text } = preference;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const copyText = useCopy();
+
+  return {
+    edit: () => navigation.navigate('PreferenceEditor', { profileId, recordId: id, category }),
+    copy: () => copyText(text),
+    enlarge: () =>
+      navigation.navigate('CounterCard', {
+        profileId,
+        title: t(`profileData.preferences.names.${category}`),
+        items: getPreferenceCounterItems(preference, preferences, t),
+      }),
+  };
+}

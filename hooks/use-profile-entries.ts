@@ -1,0 +1,43 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
+
+import { useServiceMutation } from '@/hooks/use-service-mutation';
+import { useSnapshotQuery } from '@/hooks/use-service-query';
+import type { ProfileValues } from '@/lib/profile-values';
+import type { DetailInput } from '@/lib/schemas/detail';
+import type { DocumentInput } from '@/lib/schemas/document';
+import type { PreferenceInput } from '@/lib/schemas/preference';
+import {
+  deleteEntry,
+  saveDetail,
+  saveDocument,
+  savePreference,
+  type EntryTable,
+} from '@/services/profile-entries';
+import { getProfileValues } from '@/services/profile-values';
+import type { RecordTarget } from '@/services/service-context';
+
+/** The values as they were when the calling editor opened. */
+export function useProfileValuesSnapshot(profileId: string): UseQueryResult<ProfileValues> {
+  // The previous editor stays mounted during its closing transition, and must not share its data.
+  const editorId = useId();
+  return useSnapshotQuery(['profileValuesSnapshot', profileId, editorId], ({ db }) =>
+    getProfileValues(db, profileId),
+  );
+}
+
+export function useSavePreference(target: RecordTarget): (input: PreferenceInput) => Promise<void> {
+  return useServiceMutation(({ db }, input: PreferenceInput) => savePreference(db, target, input));
+}
+
+export function useSaveDetail(target: RecordTarget): (input: DetailInput) => Promise<void> {
+  return useServiceMutation(({ db }, input: DetailInput) => saveDetail(db, target, input));
+}
+
+export function useSaveDocument(target: RecordTarget): (input: DocumentInput) => Promise<void> {
+  return useServiceMutation(({ db }, input: DocumentInput) => saveDocument(db, target, input));
+}
+
+export function useDeleteEntry(table: EntryTable): (recordId: string) => Promise<void> {
+  return useServiceMutation(({ db }, recordId: string) => deleteEntry(db, table, recordId));
+}

@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import type { FieldKey } from '@/constants/fields';
+import { DETAIL_KEYS, type DetailKey, type PreferenceCategory } from '@/constants/records';
+import type { CounterItem } from '@/lib/counter-item';
+import type { Detail } from '@/lib/schemas/detail';
+import type { Preference } from '@/lib/schemas/preference';
+
+export function selectPreferences(
+  preferences: Preference[],
+  category: PreferenceCategory,
+): Preference[] {
+  return preferences.filter((preference) => preference.category === category);
+}
+
+/** The detail keys among fieldKeys, in the order of fieldKeys. */
+export function selectDetailKeys(fieldKeys: FieldKey[]): DetailKey[] {
+  return fieldKeys.flatMap((fieldKey) => DETAIL_KEYS.filter((key) => key === fieldKey));
+}
+
+/** In the order of detailKeys. */
+export function selectDetails(details: Detail[], detailKeys: DetailKey[]): Detail[] {
+  return detailKeys.flatMap((key) => details.filter((detail) => detail.key === key));
+}
+
+/** Whoever prepares a drink or a meal sees the allergies with it. */
+export function getPreferenceCounterItems(
+  { category, text }: Preference,
+  preferences: Preference[],
+  t: TFunction,
+): CounterItem[] {
+  const allergies = selectPreferences(preferences, 'allergy');
+  const isConsumed = category === 'drink' || category === 'food';
+  if (!isConsumed || allergies.length === 0) return [{ value: text }];
+
+  const allergyItem: CounterItem = {
+    kind: 'allergy',
+    label: t('profileData.preferences.allergicTo'),
+    value: allergies.map((allergy) => allergy.text).join(t('formats.listSeparator')),
+  };
+  return [{ value: text }, allergyItem];
+}
