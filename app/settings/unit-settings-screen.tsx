@@ -40,7 +40,7 @@ export function UnitSettingsScreen(): ReactNode {
               accessibilityLabel={t('settings.units.sizeSystem')}
               values={REGIONAL_SIZE_SYSTEMS}
               selectedValue={sizeSystem}
-              getLabel={(system) => t(`sizes.systems.${system}`)}
+              getLabel={(system) => t(`settings.units.regions.${system}`)}
               onSelect={(system) => updateSettings({ sizeSystem: system })}
             />
           </FormField>

@@ -42,7 +42,7 @@ export function CustomizationSection(): ReactNode {
           onPress={() => navigation.navigate('Profiles')}
         />
         <ListRow
-          appearance={{ icon: 'view-grid-outline', tone: 'blue' }}
+          appearance={{ icon: 'format-list-checks', tone: 'blue' }}
           title={t('settings.scenarios.title')}
           caption={t('settings.scenarios.caption', {
             visibleCount: scenarios.filter(({ hidden }) => !hidden).length,

@@ -7,7 +7,7 @@ export const privacy = {
   maskFailed: 'Fitfolio couldn’t be hidden in the app switcher. Reopen the app to try again.',
   title: 'Your privacy',
   headline: 'Your notebook stays on this phone',
-  summary: 'No account, no server, no ads and no tracking.',
+  summary: 'No account, server, ads or tracking.',
   sections: {
     storage: 'What is stored, and where',
     visibility: 'Who can see it',
@@ -32,7 +32,7 @@ export const privacy = {
     },
     sensitive: {
       title: 'Private details are hidden',
-      text: 'Your name, phone, address, birthday, emergency contact, documents and anything you mark private show only once you confirm it’s you.',
+      text: 'Your name, phone, address, birthday, emergency contact, documents and anything you mark private show in full only once you confirm it’s you.',
     },
     lock: {
       title: 'The app lock guards the screens',

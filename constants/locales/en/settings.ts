@@ -3,15 +3,15 @@ export const settings = {
   version: 'Fitfolio {{version}}',
   lock: {
     title: 'App lock',
-    caption: 'Asks again after {{seconds}} seconds away',
+    caption: 'Locks after {{seconds}} seconds away',
     noPasscodeTitle: 'Set a passcode first',
     noPasscodeMessage:
       'The app lock uses your phone’s passcode, face or fingerprint. Set a passcode in your phone’s settings, then turn the lock on.',
   },
   mask: {
     title: 'Hide in app switcher',
-    caption: 'Covers the screen when you leave',
-    androidCaption: 'Covers the screen when you leave, and blocks screenshots',
+    caption: 'Covers the app as you leave',
+    androidCaption: 'Covers the app as you leave, and blocks screenshots',
   },
   privacyCaption: 'What is stored, and where',
   profiles: {
@@ -32,6 +32,14 @@ export const settings = {
     lengthUnits: { cm: 'Centimetres', in: 'Inches' },
     lengthHint: 'This changes how lengths are shown. What you entered stays exactly as it is.',
     sizeSystem: 'Preferred size system',
+    regions: {
+      EU: 'Europe',
+      US: 'United States',
+      UK: 'United Kingdom',
+      JP: 'Japan',
+      CN: 'Mainland China',
+      TW: 'Taiwan',
+    },
     sizeSystemHint: 'Shown first when you have a size in more than one system.',
     namedSizingGroup: 'Sizing group for {{name}}',
     sizingGroupHint:
@@ -52,8 +60,7 @@ export const settings = {
       limitReached: 'The widget holds {{limit}} sizes. Untick one to make room.',
       sensitive: 'You marked this size private, so it can’t go on the widget.',
     },
-    addHint:
-      'To add the widget, touch and hold your home screen, open the list of widgets and choose Fitfolio.',
+    addHint: 'To add it, touch and hold your home screen, then choose Fitfolio from the widgets.',
     writeFailed: 'The widget couldn’t be updated, so it may show older sizes.',
     emptyHint: 'Choose sizes in Settings',
     /** A widget row has room for about 12 characters. */
@@ -69,7 +76,7 @@ export const settings = {
     caption: 'Empties Fitfolio on this phone',
     warningTitle: 'This can’t be undone',
     warning:
-      'Every profile, size, record, photo, detail and setting is deleted from this phone, and the widget is cleared. There is no other copy.',
+      'Every profile, size, record, photo, detail and setting is deleted from this phone, and the widget is cleared. Fitfolio keeps no other copy.',
     subscriptionNote: 'This doesn’t cancel your Premium subscription.',
     exportTitle: 'Export first',
     exportCaption: 'Keep a copy you can import later',
