@@ -38,6 +38,7 @@ export function CheckboxRow({
         <RowLayout
           title={title}
           caption={caption}
+          numberOfLines={4}
           trailing={
             value !== undefined && (
               <AppText color="secondaryText" numberOfLines={2} style={styles.value}>
