@@ -1,29 +1,23 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import { ITEM_TYPES } from '@/constants/records';
 import { getBrandAdvice, type BrandAdvice } from '@/lib/brand-advice';
 import { getNameKey } from '@/lib/search-text';
 import { toBrandRecord, type BrandRecordFilter } from '@/services/brand-records';
+import { selectBrandKeys, selectLatestBrandColumn } from '@/services/database/brand-keys';
 import { PAGE_QUERY_LIMIT, toPage, type Page } from '@/services/database/pages';
 import type { Database } from '@/services/database/tables';
 
-// Records whose brands have the same brandKey are one brand. In a query with one max(), SQLite
-// takes the other columns from the row that has the maximum: here, the brand's latest record.
-const latestSortKey = sql<string>`max(sortKey)`.as('latestSortKey');
-
 const MAX_SUGGESTION_COUNT = 6;
 
+/** Records with the same brandKey, which is the id, are one brand. */
 export type Brand = { id: string; name: string };
 
-export async function countBrands(
-  db: Database,
-  { profileId, itemTypes }: BrandRecordFilter,
-): Promise<number> {
+export async function countBrands(db: Database, filter: BrandRecordFilter): Promise<number> {
   const { brandCount } = await db
-    .selectFrom('brandRecords')
-    .select(({ fn }) => fn.count<number>('brandKey').distinct().as('brandCount'))
-    .where('profileId', '=', profileId)
-    .where('itemType', 'in', itemTypes)
+    .selectFrom(selectBrandKeys(filter.profileId))
+    .select(({ fn }) => fn.countAll<number>().as('brandCount'))
+    .where(hasRecordOfTypes(filter))
     .executeTakeFirstOrThrow();
   return brandCount;
 }
@@ -31,23 +25,17 @@ export async function countBrands(
 /** In alphabetical order, each spelled as in its latest record. */
 export async function listBrands(
   db: Database,
-  { profileId, itemTypes }: BrandRecordFilter,
+  filter: BrandRecordFilter,
   cursor = '',
 ): Promise<Page<Brand>> {
   const rows = await db
-    .selectFrom('brandRecords')
-    .select(['brand', 'brandKey', latestSortKey])
-    .where('profileId', '=', profileId)
-    .where('itemType', 'in', itemTypes)
+    .selectFrom(selectBrandKeys(filter.profileId))
+    .select(['brandKey as sortKey', selectLatestBrandColumn(filter.profileId, 'brand').as('brand')])
     .where('brandKey', '>', cursor)
-    .groupBy('brandKey')
-    .orderBy('brandKey')
+    .where(hasRecordOfTypes(filter))
     .limit(PAGE_QUERY_LIMIT)
     .execute();
-  return toPage(
-    rows.map(({ brand, brandKey }) => ({ brand, sortKey: brandKey })),
-    ({ brand, sortKey }) => ({ id: sortKey, name: brand }),
-  );
+  return toPage(rows, ({ brand, sortKey }) => ({ id: sortKey, name: brand }));
 }
 
 /** Brands that contain text: those that start with it first, then the most recently used. */
@@ -58,13 +46,11 @@ export async function suggestBrands(
 ): Promise<string[]> {
   const matchPosition = sql<number>`instr(brandKey, ${getNameKey(text)})`;
   const rows = await db
-    .selectFrom('brandRecords')
-    .select(['brand', latestSortKey])
-    .where('profileId', '=', profileId)
+    .selectFrom(selectBrandKeys(profileId))
+    .select(selectLatestBrandColumn(profileId, 'brand').as('brand'))
     .where(matchPosition, '>', 0)
-    .groupBy('brandKey')
     .orderBy(sql`${matchPosition} > 1`)
-    .orderBy('latestSortKey', 'desc')
+    .orderBy(selectLatestBrandColumn(profileId, 'sortKey'), 'desc')
     .limit(MAX_SUGGESTION_COUNT)
     .execute();
   return rows.map(({ brand }) => brand);
@@ -76,10 +62,11 @@ export async function listBrandAdvice(
   profileId: string,
   brand: string,
 ): Promise<BrandAdvice[]> {
+  // In a query with one max(), SQLite takes the other columns from the row that has the maximum.
   const latestByType = db
     .selectFrom('brandRecords')
     .selectAll()
-    .select(latestSortKey)
+    .select(({ fn }) => fn.max('sortKey').as('sortKey'))
     .where((where) => where.and({ profileId, brandKey: getNameKey(brand) }))
     .groupBy('itemType');
   const [latestRows, latestRowsWithCut] = await Promise.all([
@@ -92,4 +79,12 @@ export async function listBrandAdvice(
     const rowWithCut = latestRowsWithCut.find((candidate) => candidate.itemType === itemType);
     return row ? getBrandAdvice(toBrandRecord(row), rowWithCut?.cutTendency ?? null) : [];
   });
+}
+
+function hasRecordOfTypes({ profileId, itemTypes }: BrandRecordFilter): RawBuilder<SqlBool> {
+  return sql`exists (
+    select 1 from brandRecords
+    where profileId = ${profileId} and brandKey = brands.brandKey
+      and itemType in (${sql.join(itemTypes)})
+  )`;
 }

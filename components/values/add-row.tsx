@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { AddPrompt } from '@/components/values/add-prompt';
 
 type AddRowProps = { label: string; caption?: string; onPress: () => void };
 
@@ -17,18 +15,7 @@ export function AddRow({ label, caption, onPress }: AddRowProps): ReactNode {
       caption={caption}
       accessibilityLabel={t('common.addNamed', { name: label })}
       onPress={onPress}
-      trailing={
-        <View style={styles.prompt}>
-          <Icon name="plus" color="accent" size={18} />
-          <AppText variant="label" color="accent">
-            {t('common.add')}
-          </AppText>
-        </View>
-      }
+      trailing={<AddPrompt />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-});
