@@ -62,12 +62,19 @@ function createExportFile(fileName: string, onDiscard: () => void): FakeExportFi
   return file;
 }
 
-function createInputFile(content: Uint8Array | string, onDiscard: () => void): InputFile {
+export function createInputFile(content: Uint8Array | string, onDiscard?: () => void): InputFile {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  let isOpen = true;
   return {
     byteCount: bytes.length,
-    readBytes: (offset, length) => bytes.slice(offset, offset + length),
-    discard: onDiscard,
+    readBytes(offset, length) {
+      if (!isOpen) throw new Error(`Cannot read a discarded file: offset=${offset}`);
+      return bytes.slice(offset, offset + length);
+    },
+    discard() {
+      if (isOpen) onDiscard?.();
+      isOpen = false;
+    },
   };
 }
 
