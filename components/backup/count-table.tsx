@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { RowGroup } from '@/components/ui/row-group';
+import { SPACING } from '@/constants/theme';
+import { COUNT_NAMES, type DataCounts } from '@/lib/backup/backup-counts';
+
+type CountTableProps = {
+  counts: DataCounts;
+  /** Adds a second column, to compare a file with the phone. */
+  phoneCounts?: DataCounts;
+};
+
+/** Lists only the kinds of data that exist. */
+export function CountTable({ counts, phoneCounts }: CountTableProps): ReactNode {
+  const { t } = useTranslation();
+  const names = COUNT_NAMES.filter((name) => counts[name] > 0 || Boolean(phoneCounts?.[name]));
+
+  return (
+    <RowGroup>
+      {phoneCounts && (
+        <View aria-hidden style={[styles.row, styles.header]}>
+          <AppText variant="captionLabel" style={styles.count}>
+            {t('backup.import.inFile')}
+          </AppText>
+          <AppText variant="captionLabel" color="secondaryText" style={styles.count}>
+            {t('backup.import.onPhone')}
+          </AppText>
+        </View>
+      )}
+      {names.map((name) => (
+        <CountRow
+          key={name}
+          name={t(`backup.counts.${name}`)}
+          count={counts[name]}
+          phoneCount={phoneCounts?.[name]}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+type CountRowProps = { name: string; count: number; phoneCount: number | undefined };
+
+function CountRow({ name, count, phoneCount }: CountRowProps): ReactNode {
+  const { t } = useTranslation();
+  const accessibilityLabel =
+    phoneCount === undefined
+      ? t('formats.labelledValue', { label: name, value: count })
+      : t('backup.import.comparison', { name, fileCount: count, phoneCount });
+
+  return (
+    <View accessible aria-label={accessibilityLabel} style={styles.row}>
+      <AppText style={styles.name}>{name}</AppText>
+      <AppText variant="heading" style={styles.count}>
+        {count}
+      </AppText>
+      {phoneCount !== undefined && (
+        <AppText color="secondaryText" style={styles.count}>
+          {phoneCount}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingVertical: 10 },
+  header: { justifyContent: 'flex-end', paddingTop: SPACING.md },
+  name: { flex: 1 },
+  count: { width: '22%', textAlign: 'right' },
+});
