@@ -6,7 +6,7 @@ import { getFieldAppearance } from '@/lib/format/entry-summaries';
 import { getKeys } from '@/lib/object-keys';
 import type { Profile } from '@/lib/schemas/profile';
 import {
-  isFieldOfKind,
+  filterFieldChoices,
   NEW_ENTRY_APPEARANCES,
   type FieldEntryKind,
   type NewEntryKind,
@@ -39,15 +39,14 @@ export function useAddEntry(profile: Profile): (kind?: NewEntryKind) => void {
 
   async function addFieldValue(kind: FieldEntryKind): Promise<void> {
     const values = await getProfileValues(db, profile.id);
+    const choices = listProfileFieldChoices(profile.kind, values, format);
     const fieldKey = await chooseOption({
       title: t(`timeline.add.questions.${kind}`),
-      options: listProfileFieldChoices(profile.kind, values, format)
-        .filter(({ defaultKey }) => isFieldOfKind(defaultKey, kind))
-        .map(({ defaultKey, label }) => ({
-          value: defaultKey,
-          label,
-          appearance: getFieldAppearance(defaultKey),
-        })),
+      options: filterFieldChoices(choices, kind).map(({ defaultKey, label }) => ({
+        value: defaultKey,
+        label,
+        appearance: getFieldAppearance(defaultKey),
+      })),
     });
     if (fieldKey !== null) openEntry(getFieldTarget(fieldKey, values));
   }

@@ -11,7 +11,7 @@ import { toStyleRecord } from '@/services/style-records';
 
 export type SearchRequest = { profileId: string; filters: TermFilter[]; limits: GroupLimits };
 
-/** Searches the tables that grow without bound. Records are newest first, brands alphabetical. */
+/** Searches the tables that grow without bound. Records are newest first. */
 export async function searchRecords(db: Database, request: SearchRequest): Promise<RecordMatches> {
   const [brandRecords, styleRecords] = await Promise.all([
     searchBrandRecords(db, request),
@@ -59,6 +59,7 @@ async function searchStyleRecords(
   return rows.map(toStyleRecord);
 }
 
+/** Brands that start with the first term come first. */
 async function searchBrands(
   db: Database,
   { profileId, filters, limits }: SearchRequest,
@@ -67,6 +68,8 @@ async function searchBrands(
     .selectFrom(selectBrandKeys(profileId))
     .select(selectLatestBrandColumn(profileId, 'brand').as('brand'))
     .where((where) => where.and(filters.map(({ term }) => containsTerm('brandKey', term))))
+    .orderBy(sql`instr(brandKey, ${filters[0]?.term ?? ''}) > 1`)
+    .orderBy('brandKey')
     .limit(getGroupLimit(limits, 'brands') + 1)
     .execute();
   return rows.map(({ brand }) => brand);

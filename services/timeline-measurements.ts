@@ -69,13 +69,16 @@ async function selectUpdates(
   return rows;
 }
 
-/** Only the last row of a prescription is selected, so that a page never ends inside one. */
+/**
+ * Only the last row of a prescription is selected, so that a page never ends inside one.
+ * The unary plus stops SQLite from scanning every later row through measurementsByDate.
+ */
 function hasLaterValueOnSameDay(lensType: LensType): RawBuilder<SqlBool> {
   const fieldKeys = sql.join(OPTICAL_KEYS.filter((key) => getLensType(key) === lensType));
   return sql`(measurement.fieldKey in (${fieldKeys}) and exists (
     select 1 from measurements
     where profileId = measurement.profileId and fieldKey in (${fieldKeys})
-      and measuredAt = measurement.measuredAt and sortKey > measurement.sortKey
+      and measuredAt = measurement.measuredAt and +sortKey > measurement.sortKey
   ))`;
 }
 

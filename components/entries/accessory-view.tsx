@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ExpiryPill } from '@/components/documents/expiry-pill';
 import { HighlightedText } from '@/components/entries/highlighted-text';
 import { StarRating } from '@/components/style-records/star-rating';
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { AddPrompt } from '@/components/values/add-prompt';
 import type { EntryAccessory } from '@/lib/entry-summary';
 import { MASK } from '@/lib/masking';
 
@@ -31,19 +29,3 @@ export function AccessoryView({ accessory, terms }: AccessoryViewProps): ReactNo
       return <AddPrompt />;
   }
 }
-
-function AddPrompt(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.prompt}>
-      <Icon name="plus" color="accent" size={18} />
-      <AppText variant="label" color="accent">
-        {t('common.add')}
-      </AppText>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  prompt: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-});

@@ -9,9 +9,11 @@ import { RowLayout } from '@/components/ui/row-layout';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
-import type { EntrySummary, EntryTarget } from '@/lib/entry-summary';
+import type { EntryAccessory, EntrySummary, EntryTarget } from '@/lib/entry-summary';
 import { formatEntryLabel } from '@/lib/format/entry-label';
 import { useFormat } from '@/providers/format-provider';
+
+const MAX_INLINE_VALUE_LENGTH = { regular: 12, compact: 6 };
 
 /** A list creates these once for all of its rows, with useOpenEntry and useCopy. */
 export type EntryHandlers = {
@@ -35,7 +37,7 @@ export function EntryRow({ summary, terms, onOpen, onCopy }: EntryRowProps): Rea
   ) : (
     <Icon name="chevron-right" />
   );
-  const isStacked = isCompact && (accessory?.kind === 'expiry' || accessory?.kind === 'rating');
+  const isStacked = accessory !== undefined && isTooWide(accessory, isCompact);
 
   return (
     <Touchable
@@ -64,11 +66,19 @@ export function EntryRow({ summary, terms, onOpen, onCopy }: EntryRowProps): Rea
   );
 }
 
+/** A wide accessory goes under the caption, where it leaves room for the title. */
+function isTooWide(accessory: EntryAccessory, isCompact: boolean): boolean {
+  if (accessory.kind !== 'value') {
+    return isCompact && (accessory.kind === 'expiry' || accessory.kind === 'rating');
+  }
+  return accessory.value.length > MAX_INLINE_VALUE_LENGTH[isCompact ? 'compact' : 'regular'];
+}
+
 const styles = StyleSheet.create({
   footer: {
     alignItems: 'flex-start',
     gap: 2,
-    marginTop: -SPACING.sm,
+    marginTop: -6,
     paddingLeft: SIZES.iconTile + SPACING.md,
     paddingBottom: SPACING.md,
   },

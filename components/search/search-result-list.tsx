@@ -55,5 +55,5 @@ export function SearchResultList({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingTop: SPACING.xs },
+  content: { gap: 0, paddingTop: SPACING.sm },
 });

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import type { Appearance } from '@/constants/appearance';
-import { SPACING } from '@/constants/theme';
 import type { TimelineFilter } from '@/lib/timeline/entries';
 import { NEW_ENTRY_APPEARANCES, type NewEntryKind } from '@/lib/timeline/new-entries';
 
@@ -23,21 +21,15 @@ export function TimelineEmptyState({ filter, onAdd }: TimelineEmptyStateProps): 
   const { t } = useTranslation();
   const kind = KINDS_BY_FILTER[filter];
   return (
-    <View style={styles.container}>
-      <EmptyState
-        {...(kind ? NEW_ENTRY_APPEARANCES[kind] : TIMELINE_APPEARANCE)}
-        title={t(`timeline.empty.${filter}.title`)}
-        message={t(`timeline.empty.${filter}.message`)}
-        action={{
-          icon: 'plus',
-          label: t(`timeline.empty.${filter}.action`),
-          onPress: () => onAdd(kind),
-        }}
-      />
-    </View>
+    <EmptyState
+      {...(kind ? NEW_ENTRY_APPEARANCES[kind] : TIMELINE_APPEARANCE)}
+      title={t(`timeline.empty.${filter}.title`)}
+      message={t(`timeline.empty.${filter}.message`)}
+      action={{
+        icon: 'plus',
+        label: t(`timeline.empty.${filter}.action`),
+        onPress: () => onAdd(kind),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingTop: SPACING.sm },
-});

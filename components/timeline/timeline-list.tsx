@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PagedList } from '@/components/layout/paged-list';
 import { TimelineEmptyState } from '@/components/timeline/timeline-empty-state';
 import { TimelineRow } from '@/components/timeline/timeline-row';
+import { SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
 import { useOpenEntry } from '@/hooks/use-open-entry';
 import { useTimeline } from '@/hooks/use-timeline';
@@ -36,5 +37,5 @@ export function TimelineList({ profile, filter, onAdd }: TimelineListProps): Rea
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingTop: 0 },
+  content: { gap: 0, paddingTop: SPACING.sm },
 });

@@ -91,7 +91,10 @@ function summarizeBrandMatch(record: BrandRecord, format: FormatContext): EntryS
     title: itemName === null ? brand : `${brand} ${itemName}`,
     caption: joinCaption([t(`brands.fits.${fit}`), formatDate(record.recordDate, format, 'month')]),
     notes: [
-      t(`common.recordTypes.${itemType}`),
+      t('formats.labelledValue', {
+        label: t('brands.editor.type'),
+        value: t(`common.recordTypes.${itemType}`),
+      }),
       suggestedNextSize && t('brands.nextTime', { size: suggestedNextSize }),
       cutTendency && t(`brands.cuts.${cutTendency}`),
       note,

@@ -3,8 +3,9 @@ import {
   RECORD_TYPE_APPEARANCES,
   type Appearance,
 } from '@/constants/appearance';
-import { FIELDS, type FieldKey } from '@/constants/fields';
-import { isMeasurementKey } from '@/lib/fields';
+import { FIELDS } from '@/constants/fields';
+import type { ProfileFieldChoice } from '@/lib/field-targets';
+import { isMeasurementKey, isSizeKey } from '@/lib/fields';
 import { MEASUREMENT_APPEARANCE } from '@/lib/format/entry-summaries';
 
 /** What the timeline can add, in display order. */
@@ -21,6 +22,16 @@ export type NewEntryKind = keyof typeof NEW_ENTRY_APPEARANCES;
 /** The kinds whose editor needs a field to be chosen first. */
 export type FieldEntryKind = 'measurement' | 'preference' | 'detail';
 
-export function isFieldOfKind(key: FieldKey, kind: FieldEntryKind): boolean {
-  return kind === 'measurement' ? isMeasurementKey(key) : FIELDS[key].valueType === kind;
+/** Sizes come first, because they are added most often and the list is long. */
+export function filterFieldChoices(
+  choices: ProfileFieldChoice[],
+  kind: FieldEntryKind,
+): ProfileFieldChoice[] {
+  const matchingChoices = choices.filter(({ defaultKey }) =>
+    kind === 'measurement' ? isMeasurementKey(defaultKey) : FIELDS[defaultKey].valueType === kind,
+  );
+  return [
+    ...matchingChoices.filter(({ defaultKey }) => isSizeKey(defaultKey)),
+    ...matchingChoices.filter(({ defaultKey }) => !isSizeKey(defaultKey)),
+  ];
 }

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+
+/** The "+ Add" at the end of a row whose field has no value. */
+export function AddPrompt(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.prompt}>
+      <Icon name="plus" color="accent" size={18} />
+      <AppText variant="label" color="accent">
+        {t('common.add')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});
