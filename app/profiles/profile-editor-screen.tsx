@@ -21,7 +21,6 @@ import {
   type ProfileInput,
 } from '@/lib/schemas/profile';
 import { useAppData } from '@/providers/app-data-provider';
-import { useFormat } from '@/providers/format-provider';
 
 export function ProfileEditorScreen({ route }: RouteProps<'ProfileEditor'>): ReactNode {
   const { t } = useTranslation();
@@ -45,8 +44,7 @@ type ProfileEditorProps = {
 };
 
 function ProfileEditor({ title, profile, counts }: ProfileEditorProps): ReactNode {
-  const format = useFormat();
-  const { t } = format;
+  const { t } = useTranslation();
   const saveProfile = useSaveProfile(profile?.id);
   const deleteProfile = useDeleteProfile();
   const form = useEditorForm<ProfileInput, ProfileFields>(profileSchema, {
@@ -67,7 +65,7 @@ function ProfileEditor({ title, profile, counts }: ProfileEditorProps): ReactNod
           ? {
               label: t('profiles.deleteProfile'),
               title: t('profiles.deleteTitle', { name: getProfileName(profile, t) }),
-              message: describeProfileDeletion(counts, format),
+              message: describeProfileDeletion(counts, t),
               onDelete: () => deleteProfile(profile.id),
             }
           : undefined

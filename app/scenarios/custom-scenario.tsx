@@ -8,6 +8,7 @@ import { FieldSections } from '@/components/profile-data/field-sections';
 import { ScenarioFrame, type ScenarioViewProps } from '@/components/scenarios/scenario-frame';
 import { RecentStyleSection } from '@/components/style-records/recent-style-section';
 import type { ProfileValues } from '@/lib/profile-values';
+import { filterRecordTypes } from '@/lib/record-types';
 import {
   getScenarioFieldKeys,
   getScenarioItemTypes,
@@ -16,7 +17,7 @@ import {
 } from '@/lib/scenarios';
 
 export function CustomScenario({ scenario, profile }: ScenarioViewProps): ReactNode {
-  const itemTypes = getScenarioItemTypes(scenario);
+  const itemTypes = filterRecordTypes(getScenarioItemTypes(scenario), profile.kind);
   const hasBrandRecords = itemTypes.length > 0;
 
   return (
@@ -46,7 +47,7 @@ type CustomSectionsProps = ScenarioViewProps & { values: ProfileValues };
 function CustomSections({ scenario, profile, values }: CustomSectionsProps): ReactNode {
   const fieldKeys = getScenarioFieldKeys(scenario, profile.kind);
   const sizeCategories = getScenarioSizeCategories(scenario, profile.kind);
-  const styleCategories = getScenarioStyleCategories(scenario);
+  const styleCategories = filterRecordTypes(getScenarioStyleCategories(scenario), profile.kind);
 
   return (
     <>

@@ -42,6 +42,15 @@ export function PaywallFrame({
             accessibilityLabel={t('common.close')}
             onPress={goBack}
           />
+          <AppText
+            variant="label"
+            color="onHero"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.title}
+          >
+            {t('premium.title')}
+          </AppText>
           {headerAction}
         </View>
         <AppText role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.1}>
@@ -57,10 +66,10 @@ export function PaywallFrame({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  title: { flex: 1 },
   topRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginLeft: -SPACING.md,
     marginRight: -SPACING.xs,
     marginBottom: -SPACING.xs,

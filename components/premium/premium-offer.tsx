@@ -6,12 +6,13 @@ import { CheckoutStatus } from '@/components/premium/checkout-status';
 import { FinePrint } from '@/components/premium/fine-print';
 import { PaywallFrame } from '@/components/premium/paywall-frame';
 import { PlanPicker } from '@/components/premium/plan-picker';
-import { PlanPlaceholder } from '@/components/premium/plan-placeholder';
+import { PlansErrorCard, PlansLoadingCard } from '@/components/premium/plan-placeholders';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { TextButton } from '@/components/ui/text-button';
 import { FREE_RECORD_LIMIT } from '@/constants/limits';
 import { useCheckout, usePlans, type Checkout } from '@/hooks/use-billing';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useGoBack } from '@/hooks/use-go-back';
 import { usePriceFormat } from '@/hooks/use-price-format';
 import { useAppData } from '@/providers/app-data-provider';
@@ -22,11 +23,13 @@ import type { PremiumFeature } from '@/services/errors';
 export function PremiumOffer({ feature }: { feature?: PremiumFeature }): ReactNode {
   const { t } = useTranslation();
   const { entitlement } = useAppData().subscription;
-  const { data: plans, error, refetch } = usePlans();
+  const { data: plans, error, isLoading, refetch } = usePlans();
   const checkout = useCheckout();
   const goBack = useGoBack();
   const [selectedId, setSelectedId] = useState<PlanId>();
   const selectedPlan = plans?.find(({ id }) => id === selectedId) ?? plans?.[0];
+  // In a compact layout, the benefits would push the plans out of view.
+  const isStoreContentFirst = useCompactLayout() || error !== null;
 
   return (
     <PaywallFrame
@@ -46,7 +49,7 @@ export function PremiumOffer({ feature }: { feature?: PremiumFeature }): ReactNo
           {error && (
             <Button icon="refresh" label={t('common.retry')} onPress={() => void refetch()} />
           )}
-          {!plans && !error && checkout.status !== 'waiting' && (
+          {isLoading && checkout.status !== 'waiting' && (
             <Button variant="secondary" label={t('common.cancel')} onPress={goBack} />
           )}
         </>
@@ -55,8 +58,10 @@ export function PremiumOffer({ feature }: { feature?: PremiumFeature }): ReactNo
       {entitlement?.premiumActive && (
         <Notice icon="clock-outline" tone="amber" message={t('premium.status.unconfirmedNotice')} />
       )}
-      <BenefitList />
-      {plans && selectedPlan ? (
+      {!isStoreContentFirst && <BenefitList />}
+      {error && <PlansErrorCard error={error} />}
+      {isLoading && <PlansLoadingCard />}
+      {plans && selectedPlan && (
         <>
           <PlanPicker
             plans={plans}
@@ -66,9 +71,8 @@ export function PremiumOffer({ feature }: { feature?: PremiumFeature }): ReactNo
           />
           <FinePrint>{t('premium.cancellation')}</FinePrint>
         </>
-      ) : (
-        <PlanPlaceholder error={error} />
       )}
+      {isStoreContentFirst && <BenefitList />}
     </PaywallFrame>
   );
 }

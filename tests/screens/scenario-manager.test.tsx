@@ -11,6 +11,11 @@ import {
   type TestContext,
 } from '@/tests/test-context';
 
+// The test renderer has no native view tags, so Reanimated warns about the scroll view's ref.
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+});
+
 async function openManager(seededContext?: TestContext) {
   const context = await renderApp(seededContext);
   await press('Edit scenarios');
@@ -80,7 +85,6 @@ describe('arranging', () => {
   });
 
   test('a failed write is shown and undone', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     failStatements(await openManager(), /^insert into "scenarioLayout"/);
 
     await press('Show Buying rings', 'switch');

@@ -74,6 +74,28 @@ test('profiles, family', async ({ page }) => {
   await captureScreen(page, 'profile-editor');
 });
 
+test('pet', async ({ page }) => {
+  await openApp(page, { data: 'family' });
+  await clickButton(page, /^Switch profile/);
+  await captureScreen(page, 'profile-switcher');
+
+  await clickButton(page, 'Biscuit');
+  await captureScreen(page, 'pet-home');
+
+  for (const [screenName, buttonName] of Object.entries({
+    clothes: 'Buying clothes',
+    preferences: 'Telling others',
+    basics: 'Filling in',
+    travel: 'Travelling abroad',
+    details: 'All details',
+    'scenario-manager': 'Edit scenarios',
+  })) {
+    await clickButton(page, buttonName);
+    await captureScreen(page, `pet-${screenName}`);
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+  }
+});
+
 test('scenario manager', async ({ page }) => {
   await openApp(page);
   await clickButton(page, 'Edit scenarios');

@@ -1,4 +1,5 @@
 export const premium = {
+  title: 'Fitfolio Premium',
   headings: {
     general: 'Room for everyone\nyou shop for',
     subscribed: 'You have Premium',

@@ -14,7 +14,7 @@ export const profiles = {
   petHint: 'Pets have their own sizes: neck, chest, back length and harness.',
   deleteProfile: 'Delete profile',
   deleteTitle: 'Delete {{name}}’s profile?',
-  deleteMessage: 'This also deletes {{contents}}. It can’t be undone.',
+  deleteMessage: 'This can’t be undone. It also deletes:\n{{contents}}',
   deleteEmptyMessage: 'Nothing has been saved in it yet.',
   contents: {
     measurements_one: '{{count}} size or measurement',

@@ -13,7 +13,7 @@ export const scenarioManager = {
   editScenario: 'Edit scenario',
   editor: {
     title: 'Title',
-    titlePlaceholder: 'Ski trip',
+    titlePlaceholder: 'For example, Ski trip',
     icon: 'Icon',
     fields: 'Sizes and details to show',
     records: 'Records to show',

@@ -16,19 +16,19 @@ const ERROR_ICONS = {
   failed: 'alert-circle-outline',
 } satisfies Record<string, IconName>;
 
-/** Stands where the plans go: a spinner while they load, or why they are missing. */
-export function PlanPlaceholder({ error }: { error: Error | null }): ReactNode {
+export function PlansLoadingCard(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  return (
+    <Card style={styles.loading}>
+      <ActivityIndicator color={colors.accent} />
+      <AppText color="secondaryText">{t('premium.loadingPlans')}</AppText>
+    </Card>
+  );
+}
 
-  if (!error) {
-    return (
-      <Card style={styles.loading}>
-        <ActivityIndicator color={colors.accent} />
-        <AppText color="secondaryText">{t('premium.loadingPlans')}</AppText>
-      </Card>
-    );
-  }
+export function PlansErrorCard({ error }: { error: Error }): ReactNode {
+  const { t } = useTranslation();
   const reason =
     error instanceof BillingError && error.failure !== 'refused' ? error.failure : 'failed';
   return (
