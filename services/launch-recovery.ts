@@ -1,4 +1,3 @@
-import { MAX_PHOTOS_PER_RECORD } from '@/constants/limits';
 import type { EditorDraft } from '@/lib/editor-draft';
 import type { Database } from '@/services/database/tables';
 import { deleteEditorDraft, findEditorDraft, saveEditorDraft } from '@/services/editor-drafts';
@@ -67,7 +66,7 @@ async function addPendingPhotos(
   draft: EditorDraft,
 ): Promise<EditorDraft> {
   const pendingNames = await photoPicker.recoverPendingPhotos();
-  const photoNames = [...draft.values.photoNames, ...pendingNames].slice(0, MAX_PHOTOS_PER_RECORD);
+  const photoNames = [...draft.values.photoNames, ...pendingNames];
   const updatedDraft = { ...draft, values: { ...draft.values, photoNames } };
   await saveEditorDraft(keyValueStore, updatedDraft);
   return updatedDraft;

@@ -28,9 +28,15 @@ export async function deleteUnreferencedPhotos(
 ): Promise<void> {
   if (candidateNames.length === 0) return;
   const { rows } = await sql<{ photoName: string }>`
-    select value as photoName from json_each(${JSON.stringify(candidateNames)})
-    except select photo.value from brandRecords, json_each(photoNames) as photo
-    except select photo.value from styleRecords, json_each(photoNames) as photo
+    with candidates as (
+      select value as photoName from json_each(${JSON.stringify(candidateNames)})
+    ),
+    photoLists as (
+      select photoNames from brandRecords where photoNames <> '[]'
+      union all select photoNames from styleRecords where photoNames <> '[]'
+    )
+    select photoName from candidates
+    except select value from photoLists, json_each(photoNames) where value in candidates
   `.execute(db);
   await deletePhotos(
     photoStore,

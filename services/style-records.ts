@@ -88,18 +88,27 @@ export function toStyleRecord(row: Selectable<Tables['styleRecords']>): StyleRec
   return { ...record, photoNames: parsePhotoNames(row.photoNames) };
 }
 
-function selectStyleRows(
+/**
+ * One index range for each category, which SQLite merges in order. With `category in (...)`, it
+ * would read every record of the profile to find a rare category.
+ */
+async function selectStyleRows(
   db: Database,
   { profileId, categories }: StyleRecordFilter,
   cursor: string,
   limit: number,
 ): Promise<Selectable<Tables['styleRecords']>[]> {
-  return db
-    .selectFrom('styleRecords')
-    .selectAll()
-    .where('profileId', '=', profileId)
-    .where('category', 'in', categories)
-    .where('sortKey', '<', cursor)
+  if (categories.length === 0) return [];
+  return categories
+    .map((category) =>
+      db
+        .selectFrom('styleRecords')
+        .selectAll()
+        .where('profileId', '=', profileId)
+        .where('category', '=', category)
+        .where('sortKey', '<', cursor),
+    )
+    .reduce((union, query) => union.unionAll(query))
     .orderBy('sortKey', 'desc')
     .limit(limit)
     .execute();

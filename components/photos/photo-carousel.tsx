@@ -41,6 +41,6 @@ export function PhotoCarousel({ photoNames }: { photoNames: string[] }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 4 / 3 },
+  frame: { width: '100%', aspectRatio: 10 / 7 },
   counter: { position: 'absolute', right: SPACING.md, bottom: SPACING.md, pointerEvents: 'none' },
 });

@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
+import { TextButton } from '@/components/ui/text-button';
 import { RECORD_TYPE_APPEARANCES } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
 import { formatDate } from '@/lib/format/dates';
@@ -20,7 +21,10 @@ import { useFormat } from '@/providers/format-provider';
 
 export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
   const { t } = useFormat();
-  const { profileId, photoNames, nextTimeChange, note } = record;
+  const navigation = useNavigation();
+  const { id, profileId, photoNames, nextTimeChange, note } = record;
+  const openEditor = (): void =>
+    navigation.navigate('StyleRecordEditor', { profileId, recordId: id });
 
   return (
     <Card style={styles.card}>
@@ -29,7 +33,7 @@ export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
         <PhotoCarousel key={photoNames.join()} photoNames={photoNames} />
       )}
       <View style={styles.content}>
-        <LookHeading record={record} />
+        <LookHeading record={record} onEdit={openEditor} />
         <StyleDetailsPanel record={record} />
         {nextTimeChange !== null && (
           <NextTimePanel
@@ -43,16 +47,22 @@ export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
             {note}
           </AppText>
         )}
+        {photoNames.length === 0 && (
+          <TextButton
+            icon="camera-plus-outline"
+            label={t('styling.photoPrompt')}
+            onPress={openEditor}
+          />
+        )}
       </View>
     </Card>
   );
 }
 
-function LookHeading({ record }: { record: StyleRecord }): ReactNode {
+function LookHeading({ record, onEdit }: { record: StyleRecord; onEdit: () => void }): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const navigation = useNavigation();
-  const { id, profileId, category, date } = record;
+  const { category, date } = record;
   const title = t(`common.recordTypes.${category}`);
 
   return (
@@ -73,7 +83,7 @@ function LookHeading({ record }: { record: StyleRecord }): ReactNode {
         icon="pencil-outline"
         size={22}
         accessibilityLabel={t('common.editNamed', { name: title })}
-        onPress={() => navigation.navigate('StyleRecordEditor', { profileId, recordId: id })}
+        onPress={onEdit}
       />
     </View>
   );

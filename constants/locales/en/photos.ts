@@ -4,7 +4,7 @@ export const photos = {
   adding: 'Adding…',
   takePhoto: 'Take a photo',
   chooseFromLibrary: 'Choose from library',
-  sourceMessage: 'Photos stay on this phone, without their location.',
+  sourceMessage: 'Fitfolio keeps a copy, without its location.',
   position: 'Photo {{position}} of {{total}}',
   counter: '{{position}} / {{total}}',
   openHint: 'Shows it full screen',

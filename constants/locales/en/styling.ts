@@ -9,6 +9,7 @@ export const styling = {
   newRecord: 'New record',
   sameAgain: 'Same again',
   earlier: 'Earlier',
+  photoPrompt: 'Add a photo to show next time',
   nextTime: 'Next time',
   fullScreenHint: 'Shows it full screen',
   stars_one: '{{count}} star',
@@ -49,7 +50,7 @@ export const styling = {
   editor: {
     newTitle: 'New styling record',
     editTitle: 'Edit styling record',
-    colourCodePlaceholder: 'As on the tube or bottle',
+    colourCodePlaceholder: 'Shade name or number',
     previousNote: 'Your note from {{date}}',
     deleteTitle: 'Delete this record?',
     deleteMessage: '{{category}} from {{date}} will be deleted, with its notes and photos.',
