@@ -31,7 +31,10 @@ export function CardTable({ table }: { table: LabelledText & TableLayout }): Rea
   const cellProps = { maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE, style: styles.cell };
   return (
     <InsetPanel style={styles.table}>
-      <AppText variant="captionLabel">{table.label}</AppText>
+      <View>
+        <AppText variant="captionLabel">{table.label}</AppText>
+        <AppText variant="caption">{table.caption}</AppText>
+      </View>
       <View style={styles.tableRow}>
         <View style={styles.rowLabel} />
         {table.columns.map((column) => (

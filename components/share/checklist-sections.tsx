@@ -27,8 +27,7 @@ export function ChecklistSections({ items, changes, onSelect }: ChecklistSection
           <CheckboxRow
             key={item.id}
             title={item.label}
-            caption={item.caption}
-            value={item.maskedText ?? (item.text || undefined)}
+            {...getRowTexts(item)}
             isSelected={isItemSelected(item, changes)}
             onChange={(isSelected) => onSelect(item.id, isSelected)}
           />
@@ -65,4 +64,14 @@ export function ChecklistSections({ items, changes, onSelect }: ChecklistSection
       )}
     </>
   );
+}
+
+/** Estimates and prescriptions are too long for the end of the row, so they go under the label. */
+function getRowTexts({ caption, text, maskedText, layout }: ShareItem): {
+  caption?: string;
+  value?: string;
+} {
+  if (maskedText !== undefined) return { caption, value: maskedText };
+  if (layout.kind === 'estimate' || layout.kind === 'table') return { caption: text };
+  return layout.kind === 'photo' ? { caption } : { caption, value: text };
 }

@@ -39,7 +39,6 @@ export function MediumControl({ medium, isPremium, onSelect }: MediumControlProp
 const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-end',
-    marginTop: -SPACING.sm,
     marginRight: SPACING.sm,
     marginBottom: -SPACING.md,
     zIndex: 1,

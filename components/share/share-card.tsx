@@ -58,11 +58,11 @@ export function ShareCard({ ref, content, onLayout, onPhotoLoadEnd }: ShareCardP
           <CardTable key={table.id} table={table} />
         ))}
         {tiles.length > 0 && <CardTiles tiles={tiles} />}
+        {estimates.length > 0 && <CardEstimates estimates={estimates} />}
+        {brandSizes.length > 0 && <CardBrandSizes brandSizes={brandSizes} />}
         {paragraphs.map((paragraph) => (
           <CardParagraph key={paragraph.label} {...paragraph} />
         ))}
-        {estimates.length > 0 && <CardEstimates estimates={estimates} />}
-        {brandSizes.length > 0 && <CardBrandSizes brandSizes={brandSizes} />}
         <Divider />
         <View style={styles.signature}>
           <Icon name="tape-measure" color="accent" size={18} />
@@ -75,7 +75,7 @@ export function ShareCard({ ref, content, onLayout, onPhotoLoadEnd }: ShareCardP
 
 const styles = StyleSheet.create({
   hero: { paddingTop: SPACING.xl, gap: SPACING.xl },
-  photo: { width: '100%', aspectRatio: 1 },
-  body: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.lg },
+  photo: { width: '100%', aspectRatio: 4 / 5 },
+  body: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.lg },
   signature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

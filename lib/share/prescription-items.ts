@@ -1,4 +1,5 @@
 import type { MeasurementKey, OpticalKey } from '@/constants/fields';
+import { formatDate } from '@/lib/format/dates';
 import type { FormatContext } from '@/lib/format/format-context';
 import { formatMeasurement } from '@/lib/format/measurements';
 import { joinList } from '@/lib/format/text';
@@ -38,10 +39,16 @@ export function listPrescriptionItems(
   format: FormatContext,
 ): FieldItem[] {
   return getKeys(COLUMNS).flatMap((lensType) => {
-    const table = buildTable(COLUMNS[lensType], measurements, format);
-    if (table.rows.length === 0) return [];
-
     const fieldKeys = COLUMNS[lensType].flatMap(getColumnKeys);
+    const dates = fieldKeys.flatMap((key) => measurements[key]?.measuredAt ?? []);
+    const latestDate = dates.sort().at(-1);
+    if (latestDate === undefined) return [];
+
+    const table: TableLayout = {
+      kind: 'table',
+      caption: format.t('measurements.measuredOnDate', { date: formatDate(latestDate, format) }),
+      ...buildGrid(COLUMNS[lensType], measurements, format),
+    };
     return {
       id: `prescription:${lensType}`,
       fieldKeys,
@@ -58,11 +65,11 @@ function getColumnKeys({ right, left }: Column): OpticalKey[] {
 }
 
 /** Leaves out each column and each eye that has no value. */
-function buildTable(
+function buildGrid(
   allColumns: Column[],
   measurements: CurrentMeasurements,
   format: FormatContext,
-): TableLayout {
+): Pick<TableLayout, 'columns' | 'rows'> {
   const columns = allColumns.filter(({ right, left }) => measurements[right] ?? measurements[left]);
   const rows = EYES.map((eye) => ({
     label: format.t(`share.prescription.eyes.${eye}`),
@@ -72,20 +79,18 @@ function buildTable(
     }),
   }));
   return {
-    kind: 'table',
     columns: columns.map(({ name }) => format.t(`share.prescription.columns.${name}`)),
     rows: rows.filter(({ cells }) => cells.some((cell) => cell !== null)),
   };
 }
 
-function formatTable({ columns, rows }: TableLayout, format: FormatContext): string {
+function formatTable({ caption, columns, rows }: TableLayout, format: FormatContext): string {
   const { t } = format;
-  return rows
-    .map(({ label, cells }) => {
-      const values = cells.flatMap((value, index) =>
-        value === null ? [] : t('share.prescription.cell', { column: columns[index], value }),
-      );
-      return t('formats.labelledValue', { label, value: joinList(values, format) });
-    })
-    .join('\n');
+  const lines = rows.map(({ label, cells }) => {
+    const values = cells.flatMap((value, index) =>
+      value === null ? [] : t('share.prescription.cell', { column: columns[index], value }),
+    );
+    return t('formats.labelledValue', { label, value: joinList(values, format) });
+  });
+  return [...lines, caption].join('\n');
 }

@@ -9,6 +9,7 @@ export type TileLayout = { kind: 'tile'; caption: string; value: string };
 /** A null cell has no value. */
 export type TableLayout = {
   kind: 'table';
+  caption: string;
   columns: string[];
   rows: { label: string; cells: (string | null)[] }[];
 };

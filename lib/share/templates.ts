@@ -10,8 +10,8 @@ import {
   SUGGESTED_TEMPLATE_IDS,
   type BuiltInTemplateId,
 } from '@/constants/share-templates';
-import { getSizeKeys, isFieldApplicable } from '@/lib/fields';
 import { listFieldChoices } from '@/lib/field-choices';
+import { getSizeKeys, isFieldApplicable } from '@/lib/fields';
 import { getScenarioStyleCategories, type Scenario } from '@/lib/scenarios';
 import type { CustomTemplate } from '@/lib/schemas/share-template';
 

@@ -11,9 +11,9 @@ export function formatShareText(content: ShareContent, t: TFunction): string {
     [title, subtitle],
     ...tables.map(({ label, text }) => [t('share.content.listHeading', { label }), text]),
     tiles.map(formatEntry),
-    ...paragraphs.map(({ label, texts }) => formatValues(label, texts, t)),
     estimates.map(formatEntry),
     formatList(t('share.content.brandSizes'), brandSizes.map(formatEntry), t),
+    ...paragraphs.map(({ label, texts }) => formatValues(label, texts, t)),
   ]
     .filter((lines) => lines.length > 0)
     .map((lines) => lines.join('\n'))

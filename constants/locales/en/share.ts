@@ -7,7 +7,7 @@ export const share = {
     builtIn: 'Templates',
     custom: 'Your templates',
     create: 'New template',
-    createCaption: 'Keep the fields you often send',
+    createCaption: 'Pick your own fields',
     titles: {
       gift: 'Gift sizes',
       clothes: 'Clothes and shoes',
