@@ -36,6 +36,7 @@ import { documentSchema } from '@/lib/schemas/document';
 import { measurementSchema } from '@/lib/schemas/measurement';
 import { saveBrandRecord } from '@/services/brand-records';
 import { saveMeasurements } from '@/services/measurements';
+import { savePrescription } from '@/services/prescriptions';
 import { saveDetail, saveDocument, savePreference } from '@/services/profile-entries';
 import { createProfile } from '@/services/profiles';
 import { updateSettings } from '@/services/settings';
@@ -103,7 +104,11 @@ function createMeasurementValue(fieldKey: MeasurementKey): fc.Arbitrary<object> 
 
 function createMeasurement(kind: ProfileKind) {
   return fc
-    .constantFrom(...MEASUREMENT_KEYS.filter((key) => isFieldApplicable(key, kind)))
+    .constantFrom(
+      ...MEASUREMENT_KEYS.filter(
+        (key) => isFieldApplicable(key, kind) && !/^(axis|cylinder)/.test(key),
+      ),
+    )
     .chain((fieldKey) =>
       fc
         .tuple(createMeasurementValue(fieldKey), date, fc.boolean())
@@ -112,6 +117,19 @@ function createMeasurement(kind: ProfileKind) {
     .filter((input) => measurementSchema.safeParse(input).success)
     .map((input) => measurementSchema.parse(input));
 }
+
+/** A cylinder is saved together with its axis. */
+const prescription = fc
+  .tuple(createMeasurementValue('cylinderLeft'), createMeasurementValue('axisLeft'), date)
+  .map(([cylinder, axis, measuredAt]) => ({
+    lensType: 'glasses' as const,
+    measuredAt,
+    sensitive: false,
+    measurements: [
+      measurementSchema.parse({ fieldKey: 'cylinderLeft', ...cylinder, measuredAt }),
+      measurementSchema.parse({ fieldKey: 'axisLeft', ...axis, measuredAt }),
+    ],
+  }));
 
 function createDetail(kind: ProfileKind) {
   return fc
@@ -185,6 +203,7 @@ function createProfileData(kind: ProfileKind) {
 
 export const userDataArbitrary = fc.record({
   self: createProfileData('self'),
+  prescriptions: createList(prescription),
   others: createList(
     fc.constantFrom(...PROFILE_KINDS.filter((kind) => kind !== 'self')).chain(createProfileData),
   ),
@@ -209,6 +228,7 @@ export const userDataArbitrary = fc.record({
 export async function seedUserData(context: TestContext, data: ValueOf<typeof userDataArbitrary>) {
   const { db } = context;
   await seedProfile(context, SELF_PROFILE_ID, data.self);
+  for (const input of data.prescriptions) await savePrescription(db, SELF_PROFILE_ID, input);
   for (const other of data.others)
     await seedProfile(context, await createProfile(db, other.profile), other);
 

@@ -28,10 +28,9 @@ export function ExportOptions({ counts, choices, onChange }: ExportOptionsProps)
       {!isCsv && counts.photos > 0 && (
         <PhotoSwitch counts={counts} choices={choices} onChange={onChange} />
       )}
+      {isCsv && <TablePicker counts={counts} choices={choices} onChange={onChange} />}
       <Notice icon="shield-alert-outline" tone="amber" message={t('backup.export.warning')} />
-      {isCsv ? (
-        <TablePicker counts={counts} choices={choices} onChange={onChange} />
-      ) : (
+      {!isCsv && (
         <BackupContents counts={choices.shouldIncludePhotos ? counts : { ...counts, photos: 0 }} />
       )}
     </>

@@ -31,9 +31,12 @@ export const RECORD_LISTS = [
 ] as const;
 export type RecordList = (typeof RECORD_LISTS)[number];
 
-// Rows sort by the text of their timestamp, so it needs one precision and one zone.
-const timestampSchema = z.iso
-  .datetime({ offset: true })
+// Other tools write "2027-01-31 09:30:00+0100". Rows sort by the text of their timestamp, so the
+// output has one precision and one zone.
+const timestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true }))
   .transform((text) => new Date(text).toISOString());
 
 /** A record that was added to a file by hand is created when it is imported. */

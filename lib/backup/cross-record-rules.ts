@@ -3,7 +3,8 @@ import type * as z from 'zod';
 import { DETAIL_FIELDS, type FieldKey } from '@/constants/fields';
 import type { ProfileKind } from '@/constants/records';
 import { reportRule } from '@/lib/backup/mapping-schema';
-import { getPreferenceFieldKey, isFieldApplicable } from '@/lib/fields';
+import { getPreferenceFieldKey, isFieldApplicable, isOpticalKey } from '@/lib/fields';
+import { PAIRED_KEYS } from '@/lib/prescription-form';
 import type { DetailFields } from '@/lib/schemas/detail';
 import type { MeasurementFields } from '@/lib/schemas/measurement';
 import type { PreferenceFields } from '@/lib/schemas/preference';
@@ -29,6 +30,7 @@ export function checkProfileRecords(profile: ProfileRecords, context: z.Refineme
     reportRule(context, 'duplicateDetail', ['details', index, 'key']);
   }
   checkFieldsApply(profile, context);
+  checkCylinderAxes(measurements, new Set(fieldDays), context);
 }
 
 export function checkSelfProfile(
@@ -56,6 +58,21 @@ export function checkScenarios(
 export function propagateSensitiveMarks<Row extends MeasurementFields>(rows: Row[]): Row[] {
   const sensitiveKeys = new Set(rows.filter((row) => row.sensitive).map((row) => row.fieldKey));
   return rows.map((row) => (sensitiveKeys.has(row.fieldKey) ? { ...row, sensitive: true } : row));
+}
+
+/** A prescription is saved and deleted as a whole day, so its pairs share measuredAt. */
+function checkCylinderAxes(
+  measurements: MeasurementFields[],
+  fieldDays: Set<string>,
+  context: z.RefinementCtx,
+): void {
+  measurements.forEach(({ fieldKey, value, measuredAt }, index) => {
+    const pairedKey = isOpticalKey(fieldKey) && PAIRED_KEYS[fieldKey];
+    if (!pairedKey || fieldDays.has(`${pairedKey} ${measuredAt}`)) return;
+    const path = ['measurements', index, 'value'];
+    if (fieldKey.startsWith('axis')) reportRule(context, 'axisWithoutCylinder', path);
+    else if (value !== 0) reportRule(context, 'cylinderWithoutAxis', path);
+  });
 }
 
 function checkFieldsApply(profile: ProfileRecords, context: z.RefinementCtx): void {

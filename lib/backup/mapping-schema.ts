@@ -55,5 +55,5 @@ const booleanSchema = z.stringbool();
 function convertScalar(key: string, value: unknown): unknown {
   if (typeof value !== 'string') return value;
   if (key === 'sensitive' || key === 'hidden') return booleanSchema.safeParse(value).data ?? value;
-  return key === 'satisfaction' && /^\d+$/.test(value) ? Number(value) : value;
+  return key === 'satisfaction' && /^[\d.]+$/.test(value) ? Number(value) : value;
 }

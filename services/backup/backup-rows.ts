@@ -7,7 +7,7 @@ import type { Tables } from '@/services/database/tables';
 import { toMeasurementRow } from '@/services/measurement-rows';
 import { toStyleRecordRow } from '@/services/style-records';
 
-export type UserTable = Exclude<keyof Tables, 'entitlement'>;
+type UserTable = Exclude<keyof Tables, 'entitlement'>;
 export type UserRows = { [Table in UserTable]: Insertable<Tables[Table]>[] };
 
 type CreateId = () => string;

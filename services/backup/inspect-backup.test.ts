@@ -80,6 +80,8 @@ describe('a text file edited by hand', () => {
     ["suggestedNextSize: '39.50'", 'suggestedNextSize: 39.50'],
     ["price: '19.90'", 'price: 19.90'],
     ['value: 28.5', 'value: 28,5'],
+    ['satisfaction: 4', 'satisfaction: 4.0'],
+    ['2026-12-24T12:00:00.000Z', '2026-12-24 13:00:00+0100'],
     ['sensitive: true', 'sensitive: Yes'],
     ['fit: justRight', 'fit: justRight\n        cutTendency:\n        note: null'],
     ["exportedAt: '2026-12-24T12:00:00.000Z'", 'exportedAt: 2026-12-24T20:00:00+08:00'],
@@ -143,6 +145,13 @@ describe('a text file edited by hand', () => {
       [SELF, 'Measurement 2 (waist)', 'measuredAt'],
       /already has an entry/,
     ],
+    [
+      'sphereRight',
+      'cylinderRight',
+      [SELF, 'Measurement 4 (cylinderRight)', 'value'],
+      /needs an axis/,
+    ],
+    ['sphereLeft', 'axisLeft', [SELF, 'Measurement 5 (axisLeft)', 'value'], /needs a cylinder/],
     ['key: address', 'key: phone', [SELF, 'Detail 2 (phone)', 'key'], /only one/],
     [
       'fieldKey: harnessSize',
@@ -190,6 +199,10 @@ describe('a text file edited by hand', () => {
       });
     },
   );
+
+  test('may hold a cylinder of 0 without an axis', async () => {
+    expect(await getFailure(editFixture('sphereLeft', 'cylinderLeft'))).toBeNull();
+  });
 
   test('names the line of a syntax error', async () => {
     expect(await getFailure(editFixture('kind: self', 'kind: self: me'))).toEqual({

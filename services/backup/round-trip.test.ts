@@ -24,6 +24,8 @@ import { seedBrandRecord, seedStyleRecord } from '@/tests/seed';
 import { createTestContext, grantPremium } from '@/tests/test-context';
 import { seedUserData, userDataArbitrary } from '@/tests/user-data-arbitrary';
 
+const LONG_TIMEOUT_MS = 180_000;
+
 describe('the frozen files of version 1', () => {
   test.each(['txt', 'json', 'zip'] as const)(
     'the %s file holds the data set',
@@ -70,6 +72,7 @@ test.each(['text', 'json'] as const)(
 
     await fc.assert(property, { seed: 20270110, numRuns: 40 });
   },
+  LONG_TIMEOUT_MS,
 );
 
 test('a photo that contains ZIP signatures is restored byte for byte', async () => {
@@ -160,12 +163,16 @@ describe('1,000 photos of 400 kB', () => {
     return { peakCount: meter.peakCount, identicalCount: matches.filter(Boolean).length };
   }
 
-  test('make the round trip while one photo is held at a time', async () => {
-    const exportPeakCount = await exportPhotos();
-    const { peakCount, identicalCount } = await importPhotos();
+  test(
+    'make the round trip while one photo is held at a time',
+    async () => {
+      const exportPeakCount = await exportPhotos();
+      const { peakCount, identicalCount } = await importPhotos();
 
-    expect(identicalCount).toBe(PHOTO_COUNT);
-    expect(exportPeakCount).toBeLessThan(2 * PHOTO_BYTES);
-    expect(peakCount).toBeLessThan(2 * PHOTO_BYTES);
-  }, 180_000);
+      expect(identicalCount).toBe(PHOTO_COUNT);
+      expect(exportPeakCount).toBeLessThan(2 * PHOTO_BYTES);
+      expect(peakCount).toBeLessThan(2 * PHOTO_BYTES);
+    },
+    LONG_TIMEOUT_MS,
+  );
 });

@@ -1,8 +1,8 @@
 export const backup = {
   counts: {
     profiles: 'Profiles',
-    measurements: 'Sizes and measurements',
-    preferences: 'Preferences and allergies',
+    measurements: 'Measurements',
+    preferences: 'Preferences',
     details: 'Personal details',
     documents: 'Documents',
     brandRecords: 'Brand records',
@@ -74,12 +74,12 @@ export const backup = {
     chooseAnother: 'Choose another file',
     fileDate: 'Backup from {{date}}',
     fileChecked: 'Checked and ready to import',
-    inFile: 'In the file',
-    onPhone: 'On this phone',
+    inFile: 'In file',
+    onPhone: 'On phone',
     comparison: '{{name}}: {{fileCount}} in the file, {{phoneCount}} on this phone',
     replaces:
       'Everything on this phone will be replaced by this file, photos included. Your app lock and your plan stay as they are.',
-    nothingToLose: 'This notebook is empty, so no records will be lost.',
+    nothingToLose: 'Your notebook is empty, so nothing is lost.',
     missingPhotos_one:
       '{{count}} photo isn’t in this file, or is damaged. Its record comes back without it.',
     missingPhotos_other:
@@ -99,7 +99,7 @@ export const backup = {
     failed:
       'The import didn’t finish, and nothing was changed. Check that your phone has free storage, then try again.',
     restoredTitle: 'Your notebook is back',
-    restored: 'This phone now holds the backup from {{date}}.',
+    restored: 'Restored from the backup of {{date}}.',
     restoredWithoutPhotos_one: '{{count}} photo couldn’t be restored. Its record is here.',
     restoredWithoutPhotos_other: '{{count}} photos couldn’t be restored. Their records are here.',
     unchanged: 'Nothing on this phone was changed.',
@@ -171,8 +171,8 @@ export const backup = {
       message: 'A backup has at most {{maxDepth}} levels. Use the original file.',
     },
     invalid: {
-      title: 'Something in this backup needs fixing',
-      message: 'Correct it in a text editor, or use the original file.',
+      title: 'This backup needs fixing',
+      message: 'Correct what’s listed below in a text editor, or use the original file.',
     },
   },
   /** What one item of each list is called in the location of a problem. */
@@ -197,6 +197,8 @@ export const backup = {
     invalidTimestamp: 'Write the time like 2027-01-31T09:30:00Z.',
     oneSelfProfile: 'Exactly one profile must have the kind “self”.',
     duplicateDay: 'This measurement already has an entry for that day.',
+    cylinderWithoutAxis: 'A cylinder needs an axis for the same eye and day.',
+    axisWithoutCylinder: 'An axis needs a cylinder for the same eye and day.',
     duplicateDetail: 'A profile can have only one of these.',
     peopleOnly: 'A pet’s profile doesn’t have this field.',
     petsOnly: 'Only a pet’s profile has this field.',
