@@ -146,7 +146,7 @@ async function markPrescriptionsSensitive(
   await transaction
     .updateTable('measurements')
     .set({ sensitive: Number(sensitive) })
-    .where('profileId', '=', profileId)
+    .where((where) => where.and({ profileId, sensitive: Number(!sensitive) }))
     .where('fieldKey', 'in', getPrescriptionKeys(lensType))
     .execute();
 }

@@ -9,6 +9,7 @@ import { usePrescriptionHistory } from '@/hooks/use-prescriptions';
 import type { CalendarDate } from '@/lib/calendar-date';
 import { formatDate } from '@/lib/format/dates';
 import { formatPrescriptionLines } from '@/lib/format/prescriptions';
+import { joinList } from '@/lib/format/text';
 import { useFormat } from '@/providers/format-provider';
 import type { LensTarget } from '@/services/prescriptions';
 
@@ -31,15 +32,20 @@ export function PrescriptionHistory({ onSelect, ...target }: PrescriptionHistory
   return (
     <Section title={t('common.history')}>
       <RowGroup>
-        {history.map((prescription) => (
-          <ListRow
-            key={prescription.measuredAt}
-            title={formatDate(prescription.measuredAt, format)}
-            caption={formatPrescriptionLines(prescription, format).join('\n')}
-            accessibilityHint={t('common.editHint')}
-            onPress={() => onSelect(prescription.measuredAt)}
-          />
-        ))}
+        {history.map((prescription) => {
+          const date = formatDate(prescription.measuredAt, format);
+          const lines = formatPrescriptionLines(prescription, format);
+          return (
+            <ListRow
+              key={prescription.measuredAt}
+              title={date}
+              caption={lines.join('\n')}
+              accessibilityLabel={joinList([date, ...lines], format)}
+              accessibilityHint={t('common.editHint')}
+              onPress={() => onSelect(prescription.measuredAt)}
+            />
+          );
+        })}
       </RowGroup>
       {hasNextPage && <TextButton label={t('measurements.showEarlier')} onPress={loadNextPage} />}
     </Section>
