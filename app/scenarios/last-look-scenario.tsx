@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowGroup } from '@/components/ui/row-group';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useNewStyleRecord } from '@/hooks/use-new-style-record';
 import { useStyleRecords } from '@/hooks/use-style-records';
 import { getScenarioStyleCategories } from '@/lib/scenarios';
@@ -19,6 +20,7 @@ export function LastLookScenario({ scenario, profile }: ScenarioViewProps): Reac
   const categories = getScenarioStyleCategories(scenario);
   const recordsQuery = useStyleRecords({ profileId: profile.id, categories });
   const openNewRecord = useNewStyleRecord(profile.id);
+  const isCompact = useCompactLayout();
   const latestRecord = recordsQuery.data?.[0];
   const earlierRecords = recordsQuery.data?.slice(1);
 
@@ -32,7 +34,7 @@ export function LastLookScenario({ scenario, profile }: ScenarioViewProps): Reac
         />
       )}
       <Button
-        icon="plus"
+        icon={isCompact ? undefined : 'plus'}
         label={t(latestRecord ? 'styling.newRecord' : 'styling.addFirstRecord')}
         onPress={() => openNewRecord({ category: categories[0] })}
       />

@@ -11,6 +11,13 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+async function addLibraryPhoto(page: Page): Promise<void> {
+  await pressButton(page, 'Add photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(PHOTO_PATH);
+}
+
 test('last look and editor, empty', async ({ page }) => {
   await openApp(page, { data: 'empty', camera: 'denied' });
   await pressButton(page, /^Last hairstyle/);
@@ -57,10 +64,7 @@ test('last look, viewer and editor, full', async ({ page }) => {
 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit Colour');
-  await pressButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await addLibraryPhoto(page);
   await expect(page.getByRole('button', { name: 'Photo 4 of 4' })).toBeAttached();
   await page.getByRole('textbox', { name: 'Shop' }).fill('');
   await captureScreen(page, 'style-editor-full', { height: 1500 });
@@ -77,6 +81,16 @@ test('last look, long text and a missing photo', async ({ page }) => {
 
   await pressButton(page, 'Photo 1 of 1');
   await captureScreen(page, 'photo-viewer-missing');
+});
+
+test('photo field of the brand editor', async ({ page }) => {
+  await openApp(page, { data: 'empty' });
+  await pressButton(page, /^Buying shoes/);
+  await pressButton(page, 'New brand record');
+  await pressButton(page, 'More details');
+  await addLibraryPhoto(page);
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'brand-editor-photos');
 });
 
 for (const data of ['empty', 'full']) {

@@ -9,7 +9,7 @@ export const styling = {
   newRecord: 'New record',
   sameAgain: 'Same again',
   earlier: 'Earlier',
-  photoPrompt: 'Add a photo to show next time',
+  photoPrompt: 'Add a photo',
   nextTime: 'Next time',
   fullScreenHint: 'Shows it full screen',
   stars_one: '{{count}} star',
