@@ -11,8 +11,6 @@ import type { TableLayout, TileLayout } from '@/lib/share/share-item';
 import { addBullet } from '@/lib/share/text';
 
 const EMPTY_CELL = '–';
-/** A table's columns cannot wrap, so its text scales less than the rest. */
-const MAX_TABLE_FONT_SCALE = 1.15;
 
 export function CardTiles({ tiles }: { tiles: (LabelledText & TileLayout)[] }): ReactNode {
   return (
@@ -27,8 +25,8 @@ export function CardTiles({ tiles }: { tiles: (LabelledText & TileLayout)[] }): 
   );
 }
 
+/** Drawn transposed, with the eyes as columns: four columns of numbers overflow a narrow phone. */
 export function CardTable({ table }: { table: LabelledText & TableLayout }): ReactNode {
-  const cellProps = { maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE, style: styles.cell };
   return (
     <InsetPanel style={styles.table}>
       <View>
@@ -37,20 +35,20 @@ export function CardTable({ table }: { table: LabelledText & TableLayout }): Rea
       </View>
       <View style={styles.tableRow}>
         <View style={styles.rowLabel} />
-        {table.columns.map((column) => (
-          <AppText key={column} variant="caption" {...cellProps}>
-            {column}
+        {table.rows.map(({ label }) => (
+          <AppText key={label} variant="caption" style={styles.cell}>
+            {label}
           </AppText>
         ))}
       </View>
-      {table.rows.map(({ label, cells }) => (
-        <View key={label} style={styles.tableRow}>
-          <AppText variant="caption" {...cellProps} style={styles.rowLabel}>
-            {label}
+      {table.columns.map((column, columnIndex) => (
+        <View key={column} style={styles.tableRow}>
+          <AppText variant="caption" style={styles.rowLabel}>
+            {column}
           </AppText>
-          {cells.map((cell, index) => (
-            <AppText key={index} variant={cells.length > 3 ? 'label' : 'heading'} {...cellProps}>
-              {cell ?? EMPTY_CELL}
+          {table.rows.map(({ label, cells }) => (
+            <AppText key={label} variant="heading" style={styles.cell}>
+              {cells[columnIndex] ?? EMPTY_CELL}
             </AppText>
           ))}
         </View>
@@ -113,8 +111,8 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between', gap: 0 },
   table: { gap: SPACING.sm },
   tableRow: { flexDirection: 'row', alignItems: 'center' },
-  rowLabel: { width: 40 },
-  cell: { flex: 1, textAlign: 'center' },
+  rowLabel: { flex: 2 },
+  cell: { flex: 3, textAlign: 'center' },
   paragraph: { gap: 2 },
   brands: { gap: SPACING.sm },
   brandRow: { flexDirection: 'row', gap: SPACING.md },

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { StepFooter } from '@/components/share/step-footer';
 import { StepHeading } from '@/components/share/step-heading';
 import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
 import { useAction } from '@/hooks/use-action';
-import { useGoBack } from '@/hooks/use-go-back';
 import type { ShareContent } from '@/lib/share/content';
 import { useAuthorization } from '@/providers/authorization-provider';
 
@@ -27,7 +26,6 @@ export function ChecklistStep({
 }: ChecklistStepProps): ReactNode {
   const { t } = useTranslation();
   const { authorize } = useAuthorization();
-  const goBack = useGoBack();
 
   const requestPreview = useAction(async () => {
     if (!isSensitive || (await authorize())) onPreview();
@@ -43,10 +41,9 @@ export function ChecklistStep({
       title={t('common.share')}
       profileId={profileId}
       footer={
-        <ButtonRow>
-          <Button variant="secondary" label={t('common.back')} onPress={goBack} />
+        <StepFooter>
           <Button label={previewLabel} isDisabled={fieldCount === 0} onPress={requestPreview} />
-        </ButtonRow>
+        </StepFooter>
       }
     >
       <ScrollContent>

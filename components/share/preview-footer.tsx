@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StepFooter } from '@/components/share/step-footer';
 import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
-import { useCompactLayout } from '@/hooks/use-compact-layout';
-import { useGoBack } from '@/hooks/use-go-back';
 
 type PreviewFooterProps = {
   isDisabled: boolean;
@@ -15,15 +13,9 @@ type PreviewFooterProps = {
 
 export function PreviewFooter({ isDisabled, onShare, onCopy }: PreviewFooterProps): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
-  const isCompact = useCompactLayout();
 
   return (
-    <ButtonRow>
-      {/* Three buttons do not fit a compact layout, and the header also has Back. */}
-      {!(onCopy && isCompact) && (
-        <Button variant="secondary" label={t('common.back')} onPress={goBack} />
-      )}
+    <StepFooter>
       {onCopy && (
         <Button
           variant="secondary"
@@ -39,6 +31,6 @@ export function PreviewFooter({ isDisabled, onShare, onCopy }: PreviewFooterProp
         isDisabled={isDisabled}
         onPress={onShare}
       />
-    </ButtonRow>
+    </StepFooter>
   );
 }

@@ -52,7 +52,7 @@ test('image cards', async ({ page }) => {
     await pressButton(page, title);
     if (name === 'glasses') await captureScreen(page, 'share-checklist-glasses');
     await previewCard(page);
-    await captureScreen(page, `share-card-${name}`, name === 'stylist' ? { height: 1200 } : {});
+    await captureScreen(page, `share-card-${name}`, { height: 1200 });
     await returnToTemplates(page);
   }
 
