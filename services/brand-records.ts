@@ -26,19 +26,23 @@ export type BrandRecordFilter = {
   brand?: string;
 };
 
-/** Newest first. */
+/** Newest first. itemTypes must not be empty. */
 export async function listBrandRecords(
   db: Database,
   { profileId, itemTypes, brand }: BrandRecordFilter,
   cursor = FIRST_PAGE_CURSOR,
 ): Promise<Page<BrandRecord>> {
-  const rows = await db
-    .selectFrom('brandRecords')
-    .selectAll()
-    .where('profileId', '=', profileId)
-    .where('itemType', 'in', itemTypes)
-    .$if(brand !== undefined, (query) => query.where('brandKey', '=', getNameKey(brand ?? '')))
-    .where('sortKey', '<', cursor)
+  const brandFilter = brand === undefined ? {} : { brandKey: getNameKey(brand) };
+  // One index range for each type. With IN, SQLite walks every record to find a rare type.
+  const rows = await itemTypes
+    .map((itemType) =>
+      db
+        .selectFrom('brandRecords')
+        .selectAll()
+        .where((where) => where.and({ profileId, itemType, ...brandFilter }))
+        .where('sortKey', '<', cursor),
+    )
+    .reduce((union, query) => union.unionAll(query))
     .orderBy('sortKey', 'desc')
     .limit(PAGE_QUERY_LIMIT)
     .execute();

@@ -6,7 +6,7 @@ import { createFakeConnection } from '@/dev/sqlite.fake';
 import type { SqliteConnection } from '@/services/app-services';
 
 const DATABASE_KEY = 'database';
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
+const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'cache_size'];
 
 /** Opens the database from IndexedDB. A write resolves only after it has been stored there. */
 export async function openBrowserConnection(): Promise<SqliteConnection> {

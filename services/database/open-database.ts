@@ -16,6 +16,8 @@ export async function openDatabase(
   const db = new Kysely<Tables>({ dialect: createDialect(connection) });
   // Without secure_delete, deleted text stays readable in the file.
   await sql`pragma secure_delete = on`.execute(db);
+  // 8 MB. With the default 2 MB, a search of 20,000 records rereads its indexes on each keystroke.
+  await sql`pragma cache_size = -8000`.execute(db);
   // A table rebuild would cascade-delete child rows, and a transaction ignores this pragma.
   await sql`pragma foreign_keys = off`.execute(db);
   await applyMigrations(db, migrations);
