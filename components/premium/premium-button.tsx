@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     marginTop: -SPACING.xs,
     marginRight: SPACING.md,
-    marginBottom: -SPACING.md,
+    marginBottom: -SPACING.sm,
     pointerEvents: 'none',
   },
 });
