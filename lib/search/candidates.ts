@@ -26,8 +26,8 @@ import type { ProfileValues } from '@/lib/profile-values';
 import type { Detail } from '@/lib/schemas/detail';
 import type { Measurement } from '@/lib/schemas/measurement';
 import type { Preference } from '@/lib/schemas/preference';
-import { buildSearchText } from '@/lib/search-text';
 import type { SearchGroup } from '@/lib/search/groups';
+import { buildSearchText } from '@/lib/search-text';
 
 /** A profile value, or a field without one. searchText has only what the row may display. */
 export type SearchCandidate = { group: SearchGroup; summary: EntrySummary; searchText: string };

@@ -5,7 +5,6 @@ import type { FormatContext } from '@/lib/format/format-context';
 import { joinCaption } from '@/lib/format/text';
 import type { BrandRecord } from '@/lib/schemas/brand-record';
 import type { StyleRecord } from '@/lib/schemas/style-record';
-import { buildSearchText, normalizeSearchText } from '@/lib/search-text';
 import type { SearchCandidate } from '@/lib/search/candidates';
 import {
   getGroupLimit,
@@ -15,6 +14,7 @@ import {
   type SearchItem,
 } from '@/lib/search/groups';
 import { getExcerpt } from '@/lib/search/highlight';
+import { buildSearchText, normalizeSearchText } from '@/lib/search-text';
 
 const MAX_NOTE_COUNT = 2;
 

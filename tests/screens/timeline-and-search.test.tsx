@@ -118,6 +118,7 @@ describe('timeline', () => {
   });
 
   test('a failed read can be retried', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     await seedBrandRecord(context);
     await renderApp(context);
     const restoreStatements = failStatements(context, /"documents"/);
@@ -281,6 +282,7 @@ describe('search', () => {
   });
 
   test('a failed search is shown as an error, not as no results', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     await openTab('Search');
     failStatements(context, /searchText/);
 
