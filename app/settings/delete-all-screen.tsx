@@ -10,17 +10,20 @@ import { DeletionWarning } from '@/components/settings/deletion-warning';
 import { RemainingDataCard } from '@/components/settings/remaining-data-card';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useAction } from '@/hooks/use-action';
 import { useDeleteAll } from '@/hooks/use-delete-all';
 import { matchesConfirmWord } from '@/lib/confirm-word';
+import { useAppData } from '@/providers/app-data-provider';
 import { useAuthorization } from '@/providers/authorization-provider';
 import { useToast } from '@/providers/toast-provider';
 import type { DeletionStep } from '@/services/delete-all';
 
 export function DeleteAllScreen({ navigation, route }: RouteProps<'DeleteAll'>): ReactNode {
   const { t } = useTranslation();
+  const { isPremium } = useAppData().subscription;
   const { authorize } = useAuthorization();
   const showToast = useToast();
   const deleteAll = useDeleteAll();
@@ -85,6 +88,13 @@ export function DeleteAllScreen({ navigation, route }: RouteProps<'DeleteAll'>):
               </FormField>
             </Card>
           </>
+        )}
+        {isPremium && (
+          <Notice
+            icon="crown-outline"
+            tone="amber"
+            message={t('settings.deleteAll.subscriptionNote')}
+          />
         )}
       </FormContent>
     </Screen>

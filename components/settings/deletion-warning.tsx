@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
-import { useAppData } from '@/providers/app-data-provider';
 
 export function DeletionWarning(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isPremium } = useAppData().subscription;
 
   return (
     <>
@@ -29,13 +26,6 @@ export function DeletionWarning(): ReactNode {
           onPress={() => navigation.navigate('Export')}
         />
       </RowGroup>
-      {isPremium && (
-        <Notice
-          icon="crown-outline"
-          tone="amber"
-          message={t('settings.deleteAll.subscriptionNote')}
-        />
-      )}
     </>
   );
 }
