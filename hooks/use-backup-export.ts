@@ -24,6 +24,7 @@ export type ExportChoices = {
 type BackupExport = Omit<BackupTask, 'runTask'> & {
   /** The file of the latest export, which was handed to the share sheet. */
   exportedFile: ExportedFile | null;
+  clearExportedFile: () => void;
   startExport: (choices: ExportChoices) => void;
 };
 
@@ -63,5 +64,5 @@ export function useBackupExport(): BackupExport {
     await services.shareSheet.shareFile(file.uri, file.mimeType).catch(showShareFailure);
   }, t('backup.export.failed'));
 
-  return { ...task, exportedFile, startExport };
+  return { ...task, exportedFile, clearExportedFile: () => setExportedFile(null), startExport };
 }

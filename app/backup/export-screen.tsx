@@ -20,11 +20,13 @@ const DEFAULT_CHOICES: ExportChoices = {
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const countsQuery = useDataCounts();
-  const { progress, cancelTask, exportedFile, startExport } = useBackupExport();
+  const { progress, cancelTask, exportedFile, clearExportedFile, startExport } = useBackupExport();
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
 
   function changeChoices(changes: Partial<ExportChoices>): void {
-    if (progress === null) setChoices({ ...choices, ...changes });
+    if (progress) return;
+    setChoices({ ...choices, ...changes });
+    clearExportedFile();
   }
 
   const footer = progress ? (

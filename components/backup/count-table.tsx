@@ -54,11 +54,11 @@ function CountRow({ name, count, phoneCount }: CountRowProps): ReactNode {
   return (
     <View accessible aria-label={accessibilityLabel} style={styles.row}>
       <AppText style={styles.name}>{name}</AppText>
-      <AppText variant="heading" style={styles.count}>
+      <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
         {count}
       </AppText>
       {phoneCount !== undefined && (
-        <AppText color="secondaryText" style={styles.count}>
+        <AppText color="secondaryText" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
           {phoneCount}
         </AppText>
       )}

@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import type { InsertObject } from 'kysely';
 
 import { SELF_PROFILE_ID } from '@/constants/records';
 import type { BackupDocument, BackupProfile, BackupScenario } from '@/lib/backup/backup-schema';
@@ -8,7 +8,7 @@ import { toMeasurementRow } from '@/services/measurement-rows';
 import { toStyleRecordRow } from '@/services/style-records';
 
 type UserTable = Exclude<keyof Tables, 'entitlement'>;
-export type UserRows = { [Table in UserTable]: Insertable<Tables[Table]>[] };
+export type UserRows = { [Table in UserTable]: InsertObject<Tables, Table>[] };
 
 type CreateId = () => string;
 

@@ -3,7 +3,7 @@ import type { UserRows } from '@/services/backup/backup-rows';
 import type { ReportProgress } from '@/services/backup/task-progress';
 import type { Database } from '@/services/database/tables';
 
-/** The widest table has 21 columns, and SQLite binds at most 32,766 parameters. */
+/** A row binds at most 20 parameters, and SQLite allows 32,766 in one statement. */
 const BATCH_ROW_COUNT = 500;
 
 export async function insertUserRows(
@@ -15,7 +15,7 @@ export async function insertUserRows(
   const totalCount = tables.reduce((count, table) => count + rows[table].length, 0);
   let insertedCount = 0;
 
-  for (const table of tables) {
+  async function insertTableRows<Table extends keyof UserRows>(table: Table): Promise<void> {
     for (let index = 0; index < rows[table].length; index += BATCH_ROW_COUNT) {
       const batch = rows[table].slice(index, index + BATCH_ROW_COUNT);
       await transaction.insertInto(table).values(batch).execute();
@@ -23,4 +23,6 @@ export async function insertUserRows(
       await reportProgress('restoringRecords', insertedCount, totalCount);
     }
   }
+
+  for (const table of tables) await insertTableRows(table);
 }

@@ -37,7 +37,7 @@ async function importWithInterceptor(context: TestContext, onCall: (description:
   let isIntercepting = true;
 
   for (const service of [context.connection, context.keyValueStore, context.photoStore, file]) {
-    for (const [name, method] of Object.entries(service)) {
+    for (const [name, method] of Object.entries<unknown>(service)) {
       if (typeof method !== 'function') continue;
       const callMethod = (...args: unknown[]): unknown => {
         if (isIntercepting) onCall(`${name} ${String(args[0])}`);

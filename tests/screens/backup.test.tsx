@@ -68,6 +68,16 @@ describe('Export', () => {
     await waitFor(() => expect(listSharedNames(context)).toEqual(['fitfolio-2027-01-10.txt']));
   });
 
+  test('stops naming the last file when a choice changes', async () => {
+    await openExport();
+    await press('Export as text');
+    await screen.findByText(/is ready/);
+
+    await press('Include photos', 'switch');
+
+    expect(screen.queryByText(/is ready/)).toBeNull();
+  });
+
   test('says that an empty notebook is empty, and offers no photos', async () => {
     await openExport(await createTestContext());
 
