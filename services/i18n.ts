@@ -2,6 +2,7 @@ import { createInstance, type i18n } from 'i18next';
 
 import { en } from '@/constants/locales/en';
 import { enUs } from '@/constants/locales/en-us';
+import { zhHant } from '@/constants/locales/zh-hant';
 import type { Language } from '@/lib/language';
 
 declare module 'i18next' {
@@ -17,7 +18,11 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     initAsync: false,
-    resources: { en: { translation: en }, 'en-US': { translation: enUs } },
+    resources: {
+      en: { translation: en },
+      'en-US': { translation: enUs },
+      'zh-Hant': { translation: zhHant },
+    },
     interpolation: { escapeValue: false },
   });
   return instance;

@@ -1,0 +1,126 @@
+import type * as en from '@/constants/locales/en/common';
+
+/** date-fns patterns and punctuation. */
+export const formats: typeof en.formats = {
+  date: 'yyyy年M月d日',
+  dayMonth: 'M月d日',
+  month: 'yyyy年M月',
+  longMonth: 'yyyy年M月',
+  listSeparator: '、',
+  listEnd: '{{items}}和{{last}}',
+  labelledValue: '{{label}}：{{value}}',
+};
+
+export const common: typeof en.common = {
+  appName: 'Fitfolio',
+  add: '新增',
+  addNamed: '新增{{name}}',
+  all: '全部',
+  back: '返回',
+  cancel: '取消',
+  close: '關閉',
+  copied: '已複製',
+  copy: '複製',
+  delete: '刪除',
+  done: '完成',
+  edit: '編輯',
+  editNamed: '編輯{{name}}',
+  editHint: '開啟編輯畫面',
+  hidden: '已隱藏',
+  history: '歷史紀錄',
+  notNow: '稍後再說',
+  premium: '進階版',
+  retry: '重試',
+  revealHint: '顯示內容',
+  save: '儲存',
+  share: '分享',
+  today: '今天',
+  expired: '已過期',
+  expiresToday: '今天到期',
+  daysLeft_one: '剩 {{count}} 天',
+  daysLeft_other: '剩 {{count}} 天',
+  tabs: { Home: '首頁', Timeline: '時間軸', Search: '搜尋', Settings: '設定' },
+  profileKinds: {
+    self: '我',
+    partner: '伴侶',
+    child: '孩子',
+    parent: '父母',
+    friend: '朋友',
+    pet: '寵物',
+    other: '其他',
+  },
+  recordTypes: {
+    tops: '上衣',
+    bottoms: '下身',
+    shoes: '鞋子',
+    ring: '戒指',
+    glasses: '眼鏡',
+    bra: '內衣',
+    other: '其他',
+    haircut: '剪髮',
+    colour: '染髮',
+    perm: '燙髮',
+    nails: '美甲',
+    lashes: '美睫',
+    outfit: '穿搭',
+  },
+};
+
+export const editor: typeof en.editor = {
+  saved: '已儲存',
+  deleted: '已刪除',
+  invalid: '請檢查標示的欄位',
+  discardTitle: '要捨棄變更嗎？',
+  discardMessage: '你在這裡的修改還沒儲存。',
+  discard: '捨棄',
+  keepEditing: '繼續編輯',
+  addDate: '加入日期',
+  clearDate: '清除日期',
+  deleteRecord: '刪除紀錄',
+  note: '備註',
+  sensitive: '設為私密',
+  sensitiveCaption: '解鎖前不會顯示在列表中',
+};
+
+export const errors: typeof en.errors = {
+  saveFailed: '無法儲存。資料沒有變動，請再試一次。',
+  deleteFailed: '無法刪除，請再試一次。',
+  copyFailed: '無法複製，請再試一次。',
+  duplicateDate: '這一天已經有紀錄了。請改選其他日期，或編輯那筆紀錄。',
+  loadFailedTitle: '無法載入',
+  loadFailed: '暫時無法讀取筆記本，資料都還在。',
+  crashTitle: '發生了一些問題',
+  crash: 'Fitfolio 無法顯示這個畫面，你儲存的資料都還在。',
+  databaseTitle: '無法開啟筆記本',
+  database: '資料都還在。請確認手機還有儲存空間，然後再試一次。',
+  newerDatabase: '筆記本是由較新版的 Fitfolio 儲存的，更新 App 後即可開啟。資料都還在。',
+};
+
+export const authentication: typeof en.authentication = {
+  prompt: '解鎖 Fitfolio',
+  failed: '無法驗證你的身分，請再試一次。',
+  lockout: '嘗試次數過多。請先用密碼解鎖手機，然後再試一次。',
+  noPasscode: '這支手機沒有設定密碼，Fitfolio 無法驗證你的身分。請設定密碼來保護筆記本。',
+  gateTitle: '這是私密內容',
+  gateMessage: '驗證身分後即可查看。',
+  show: '顯示',
+};
+
+export const limits: typeof en.limits = {
+  titles: {
+    brandRecords: '{{limit}} 筆免費品牌紀錄已用完',
+    styleRecords: '{{limit}} 筆免費造型紀錄已用完',
+    profiles: '新增成員需要進階版',
+    customScenarios: '新增情境需要進階版',
+    customTemplates: '新增範本需要進階版',
+    imageCards: '圖卡需要進階版',
+    dataExport: 'JSON 和 CSV 需要進階版',
+  },
+  reached: '這一筆已儲存，現有紀錄隨時都能編輯或刪除。升級進階版即可不限筆數。',
+  refused: '這次沒有儲存，你輸入的內容都還在。升級進階版後就能繼續完成。',
+  seePremium: '了解進階版',
+  usage: {
+    brandRecords: '免費品牌紀錄已使用 {{used}}/{{limit}} 筆',
+    styleRecords: '免費造型紀錄已使用 {{used}}/{{limit}} 筆',
+  },
+};

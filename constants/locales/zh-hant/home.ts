@@ -1,0 +1,73 @@
+import type * as en from '@/constants/locales/en/home';
+
+export const home: typeof en.home = {
+  question: '你現在\n想做什麼？',
+  search: '搜尋尺寸、品牌、備註',
+  scenarios: '情境',
+  allDetails: '所有資料',
+  editScenarios: '編輯情境',
+  allHiddenTitle: '所有情境都已隱藏',
+  allHidden: '資料都還在，把常用的情境加回來吧。',
+  chooseScenarios: '選擇情境',
+  switchProfile: '切換成員，目前是{{name}}',
+  profileSheetTitle: '要看誰的筆記本？',
+  addProfile: '新增成員',
+  manageProfiles: '管理成員',
+  brandCount_one: '{{count}} 個品牌',
+  brandCount_other: '{{count}} 個品牌',
+  valueCount_one: '已記錄 {{count}} 項',
+  valueCount_other: '已記錄 {{count}} 項',
+  moreDocuments_one: '還有 {{count}} 份證件需要留意',
+  moreDocuments_other: '還有 {{count}} 份證件需要留意',
+  updated: '{{month}}更新',
+  mainSizes: {
+    tops: '上衣',
+    bottoms: '下身',
+    jeans: '牛仔褲',
+    shoes: '鞋子',
+    ring: '戒圍',
+    harnessSize: '胸背帶',
+    neckGirth: '頸圍',
+    chestGirth: '胸圍',
+    backLength: '背長',
+  },
+};
+
+export const scenarios: typeof en.scenarios = {
+  titles: {
+    clothes: '買衣服',
+    shoes: '買鞋子',
+    rings: '買戒指',
+    glasses: '配眼鏡',
+    drinks: '點飲料',
+    hair: '上次的髮型',
+    nails: '上次的美甲',
+    lashes: '上次的美睫',
+    preferences: '分享我的喜好',
+    basics: '填基本資料',
+    travel: '出國旅行',
+  },
+  prompts: {
+    clothes: '新增尺寸',
+    shoes: '新增腳長',
+    rings: '新增戒圍',
+    glasses: '新增度數',
+    drinks: '新增常點的飲料',
+    hair: '新增紀錄',
+    nails: '新增紀錄',
+    lashes: '新增紀錄',
+    preferences: '新增喜好與過敏原',
+    basics: '新增個人資料',
+    travel: '新增護照',
+    custom: '新增資料',
+  },
+};
+
+export const quickStart: typeof en.quickStart = {
+  title: '從三個尺寸開始',
+  caption: '約一分鐘，只存在這支手機。',
+  dismiss: '關閉快速開始',
+  intro: '知道的先填，其他可以略過。',
+  optional: '選填',
+  changeSystem: '{{category}}的尺碼系統：{{system}}',
+};
