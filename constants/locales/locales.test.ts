@@ -5,6 +5,7 @@ import { zhHant } from '@/constants/locales/zh-hant';
 type MessageTree = { [key: string]: string | MessageTree };
 
 const PLACEHOLDER_PATTERN = /\{\{.+?\}\}/g;
+const NESTED_KEY_PATTERN = /\$t\(.+?\)/g;
 
 const ALLOWED_LATIN_WORDS = new Set([
   ...['Fitfolio', 'App'],
@@ -38,7 +39,8 @@ function listPlaceholders(messages: Record<string, string>): string[] {
 }
 
 function hasUntranslatedWord(message: string): boolean {
-  const words = message.replace(PLACEHOLDER_PATTERN, ' ').match(/[A-Za-z]{2,}/g) ?? [];
+  const literalText = message.replace(NESTED_KEY_PATTERN, ' ').replace(PLACEHOLDER_PATTERN, ' ');
+  const words = literalText.match(/[A-Za-z]{2,}/g) ?? [];
   return words.some((word) => !ALLOWED_LATIN_WORDS.has(word));
 }
 

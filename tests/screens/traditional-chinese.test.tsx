@@ -60,6 +60,20 @@ describe('dates and numbers', () => {
     expect(await findButton('腳長、24.5 公分、11月3日')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['24.5', '請輸入 100 到 350 公釐。你是指 24.5 公分嗎？請改選「公分」。'],
+    ['9999', '請輸入一個介於 100 到 350 公釐的數字。'],
+  ])('the error for a length of %s names units as the switch does', async (text, expectedError) => {
+    await renderChineseApp();
+    await press(/^買鞋子/);
+    await press('新增腳長');
+    await enterText('腳長', text);
+
+    await press('儲存');
+
+    expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+  });
+
   test('brand advice puts the month before the size', async () => {
     await seedBrandRecord(context, { size: '39', purchasedAt: '2026-12-18' });
     await renderChineseApp();

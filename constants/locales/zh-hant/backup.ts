@@ -164,7 +164,7 @@ export const backup: typeof en.backup = {
     },
     invalid: {
       title: '這份備份需要修正',
-      message: '請用文字編輯器修正下列問題，或使用原始檔案。',
+      message: '請用文字編輯器修正，或改用原始檔案。',
     },
   },
   /** What one item of each list is called in the location of a problem. */

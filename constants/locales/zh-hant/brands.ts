@@ -4,7 +4,7 @@ export const brands: typeof en.brands = {
   title: '我的品牌',
   newestFirst: '由新到舊',
   filter: '依品牌篩選',
-  empty: '記下各品牌穿起來的感覺，下次就知道該拿哪個尺寸。',
+  empty: '記下合不合身，下次就知道該買幾號。',
   noRecordsLeft: '這個品牌已經沒有紀錄了。',
   newRecord: '新增品牌紀錄',
   editRecord: '編輯品牌紀錄',
@@ -22,7 +22,7 @@ export const brands: typeof en.brands = {
     title: '建議購買尺寸',
     sizeUp: '試試大一號',
     sizeDown: '試試小一號',
-    notedReason: '你記下了下次要買 {{size}}。',
+    notedReason: '你註記了下次要買 {{size}}。',
     fitReasons: {
       tooTight: '{{month}}買的 {{size}} 太緊。',
       slightlyTight: '{{month}}買的 {{size}} 有點緊。',

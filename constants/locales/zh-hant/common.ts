@@ -7,7 +7,7 @@ export const formats: typeof en.formats = {
   month: 'yyyy年M月',
   longMonth: 'yyyy年M月',
   listSeparator: '、',
-  listEnd: '{{items}}和{{last}}',
+  listEnd: '{{items}}、{{last}}',
   labelledValue: '{{label}}：{{value}}',
 };
 
@@ -99,7 +99,7 @@ export const errors: typeof en.errors = {
 export const authentication: typeof en.authentication = {
   prompt: '解鎖 Fitfolio',
   failed: '無法驗證你的身分，請再試一次。',
-  lockout: '嘗試次數過多。請先用密碼解鎖手機，然後再試一次。',
+  lockout: '嘗試次數過多，請先用密碼解鎖手機再試。',
   noPasscode: '這支手機沒有設定密碼，Fitfolio 無法驗證你的身分。請設定密碼來保護筆記本。',
   gateTitle: '這是私密內容',
   gateMessage: '驗證身分後即可查看。',

@@ -4,7 +4,7 @@ export const premium: typeof en.premium = {
   title: 'Fitfolio 進階版',
   headings: {
     general: '全家人的尺寸\n都記得下',
-    subscribed: '你已經是進階版',
+    subscribed: '你已升級進階版',
     brandRecords: '{{limit}} 筆免費品牌紀錄已用完',
     styleRecords: '{{limit}} 筆免費造型紀錄已用完',
     profiles: '全家人的尺寸\n都記得下',
@@ -56,7 +56,7 @@ export const premium: typeof en.premium = {
   },
   outcomes: {
     network: '無法連上商店，請檢查網路後再試一次。',
-    refused: '商店未接受這次操作，沒有任何變動。你可以再試一次。',
+    refused: '商店未接受，沒有任何變動，請再試一次。',
     unavailable: '目前無法使用商店，沒有任何變動。',
     failed: '無法完成。如果已經扣款，請點「恢復購買」。',
     nothingToRestore: '這個商店帳號沒有可恢復的訂閱。',

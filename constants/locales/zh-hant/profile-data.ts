@@ -85,7 +85,7 @@ export const profileData: typeof en.profileData = {
     otherHint: 'Fitfolio 不是保險箱，請不要填入卡號或密碼。',
     bloodTypeHint: '不確定是 + 還是 - 的話，只選字母即可。',
     emergencyContactHint: '姓名和電話號碼，記得加上國碼。',
-    alwaysPrivate: '這項資料在列表中一律隱藏，除非你勾選，否則不會分享。',
+    alwaysPrivate: '在列表中一律隱藏，只有你勾選時才會分享。',
     deleteTitle: '要刪除這項資料嗎？',
   },
   documents: {

@@ -5,7 +5,7 @@ export const scenarioManager: typeof en.scenarioManager = {
   intro: '拖曳即可排序。用不到的可以關閉，裡面的資料不會刪除。',
   show: '顯示{{title}}',
   hidden: '已隱藏',
-  notApplicable: '不適用於{{name}}',
+  notApplicable: '不適用於「{{name}}」',
   reorder: '調整{{title}}的順序',
   moveUp: '上移',
   moveDown: '下移',

@@ -17,8 +17,8 @@ export const search: typeof en.search = {
     emptyFields: '尚未新增',
   },
   firstUse: {
-    title: '記過的都找得到',
-    message: '輸入品牌、尺寸、店家，或備註裡的任何字詞。',
+    title: '所有紀錄都找得到',
+    message: '輸入品牌、尺寸、店家或備註裡的字詞。',
     suggestions: '試著搜尋',
   },
   noResults: {

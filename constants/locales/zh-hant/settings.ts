@@ -43,7 +43,7 @@ export const settings: typeof en.settings = {
     },
     sizeSystemHint: '同時記錄了多種系統的尺寸時，會優先顯示這一種。',
     namedSizingGroup: '{{name}}的適用尺碼',
-    sizingGroupHint: '用來決定估算時參考的對照表，已記錄的尺寸不會變動。',
+    sizingGroupHint: '決定估算用的對照表，不影響已記錄的尺寸。',
   },
   widget: {
     title: '小工具',
@@ -60,7 +60,7 @@ export const settings: typeof en.settings = {
       limitReached: '小工具最多顯示 {{limit}} 個尺寸，請先取消勾選一個。',
       sensitive: '這個尺寸已設為私密，無法放上小工具。',
     },
-    addHint: '長按手機的主畫面，再從小工具中選擇 Fitfolio 即可加入。',
+    addHint: '長按主畫面，再從小工具中加入 Fitfolio。',
     writeFailed: '無法更新小工具，上面可能還是舊的尺寸。',
     emptyHint: '請到「設定」選擇尺寸',
     /** A widget row has room for about 6 full-width characters. */

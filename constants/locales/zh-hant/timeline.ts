@@ -37,7 +37,7 @@ export const timeline: typeof en.timeline = {
   empty: {
     all: {
       title: '你的故事從這裡開始',
-      message: '買過的、量過的、做過的造型，都會按月份顯示在這裡。',
+      message: '購買、測量和造型紀錄，都會按月排列。',
       action: '新增第一筆紀錄',
     },
     styling: {
@@ -47,7 +47,7 @@ export const timeline: typeof en.timeline = {
     },
     bought: {
       title: '還沒有購買紀錄',
-      message: '記下各品牌穿起來的感覺，下次就知道該拿哪個尺寸。',
+      message: '記下合不合身，下次就知道該買幾號。',
       action: '新增品牌紀錄',
     },
     measured: {
@@ -57,7 +57,7 @@ export const timeline: typeof en.timeline = {
     },
     documents: {
       title: '還沒有證件',
-      message: '新增護照或其他證件，到期前就會提早在這裡提示。',
+      message: '新增護照等證件，快到期時會在這裡提示。',
       action: '新增證件',
     },
   },

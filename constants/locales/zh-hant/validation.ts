@@ -8,9 +8,10 @@ export const validation: typeof en.validation = {
   selectionRequired: '請至少選擇一項。',
   sizingGroupRequired: '請選擇這個尺寸的尺碼類別。',
   invalidDate: '日期無效，請依 2027-01-31 的格式輸入。',
-  invalidLength: '請輸入一個介於 {{min}} 到 {{max}} {{unit}}的數字。',
+  // unit and suggestedUnit are codes such as 'cm'. $t() gives the labels of the unit switch.
+  invalidLength: '請輸入一個介於 {{min}} 到 {{max}} $t(fields.units.{{unit}})的數字。',
   lengthInOtherUnit:
-    '請輸入 {{min}} 到 {{max}} {{unit}}。你是指 {{value}} {{suggestedUnit}}嗎？請改選「{{suggestedUnit}}」。',
+    '請輸入 {{min}} 到 {{max}} $t(fields.units.{{unit}})。你是指 {{value}} $t(fields.units.{{suggestedUnit}})嗎？請改選「$t(fields.units.{{suggestedUnit}})」。',
   invalidOpticalValue: '請輸入 {{min}} 到 {{max}}，以 {{step}} 為間隔。',
   powerInHundredths: '你是指 {{suggestion}} 嗎？請加上小數點。',
   unsignedPowerInHundredths:

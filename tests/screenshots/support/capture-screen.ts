@@ -14,7 +14,11 @@ type CaptureOptions = {
   height?: number;
 };
 
-/** Writes screenshots/<project name>/<name>.png. Wait for the expected content first. */
+/**
+ * Writes screenshots/<project name>/<name>.png. Wait for the expected content first.
+ * captureLocale applies only during the capture, so that specs keep their English locators. Text
+ * translated at an earlier event (sheets, toasts, field errors) therefore stays in English.
+ */
 export async function captureScreen(
   page: Page,
   name: string,
