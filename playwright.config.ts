@@ -53,6 +53,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
+    {
+      name: 'bench',
+      testDir: 'dev/benchmarks',
+      workers: 1,
+      fullyParallel: false,
+      timeout: 600_000,
+    },
     createScreenshotProject('light', { colorScheme: 'light' }),
     createScreenshotProject('dark', { colorScheme: 'dark' }),
     createScreenshotProject('narrow', { viewport: { width: 320, height: 640 } }),

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { PhotoStore } from '@/services/app-services';
 
 export type FakePhotoStore = PhotoStore & {
@@ -21,7 +19,7 @@ export function createFakePhotoStore(): FakePhotoStore {
       return photos.get(photoName) ?? null;
     },
     async writePhoto(bytes) {
-      const photoName = `${randomUUID()}.jpg`;
+      const photoName = `${crypto.randomUUID()}.jpg`;
       photos.set(photoName, bytes.slice());
       return photoName;
     },

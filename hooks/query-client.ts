@@ -13,7 +13,6 @@ export function createQueryClient(): QueryClient {
     }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -1,5 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type FieldValues, type UseFormProps, type UseFormReturn } from 'react-hook-form';
+import {
+  set,
+  useForm,
+  type FieldValues,
+  type Resolver,
+  type UseFormProps,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
@@ -14,6 +20,24 @@ export function useEditorForm<Input extends FieldValues, Output>(
   return useForm({
     ...options,
     mode: 'onTouched',
-    resolver: zodResolver(schema, { error: createErrorMap(t) }),
+    resolver: createResolver(schema, createErrorMap(t)),
   });
+}
+
+/** Under Metro, `@hookform/resolvers` would bundle a second copy of react-hook-form. */
+function createResolver<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  errorMap: z.core.$ZodErrorMap,
+): Resolver<Input, unknown, Output> {
+  return (values) => {
+    const result = schema.safeParse(values, { error: errorMap });
+    if (result.success) return { values: result.data, errors: {} };
+
+    const errors = {};
+    // In reverse, so that a field keeps its first issue.
+    for (const { path, code, message } of [...result.error.issues].reverse()) {
+      set(errors, path.join('.'), { type: code, message });
+    }
+    return { values: {}, errors };
+  };
 }

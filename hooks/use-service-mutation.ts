@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/providers/services-provider';
 import type { ServiceContext } from '@/services/service-context';
@@ -12,9 +12,6 @@ export function useServiceMutation<Args extends unknown[], Result>(
 ): (...args: Args) => Promise<Result> {
   const services = useServices();
   const queryClient = useQueryClient();
-  const { mutateAsync } = useMutation({
-    mutationFn: (args: Args) => write(services, ...args),
-    onSettled: () => queryClient.invalidateQueries(),
-  });
-  return (...args) => mutateAsync(args);
+  // useMutation would re-render the caller twice for state that no screen reads.
+  return (...args) => write(services, ...args).finally(() => queryClient.invalidateQueries());
 }

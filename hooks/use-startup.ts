@@ -27,6 +27,9 @@ export function useStartup(services: AppServices): StartupState {
   const appDataQuery = useQuery({
     queryKey: ['appData'],
     queryFn: context ? () => getAppData(context) : skipToken,
+    // Once the app is showing, a failed reread has no screen of its own to offer Retry on.
+    retry: 1,
+    retryDelay: 0,
   });
 
   const { error, refetch } = context ? appDataQuery : contextQuery;

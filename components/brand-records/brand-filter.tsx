@@ -24,7 +24,7 @@ export function BrandFilter({
     <FlatList
       horizontal
       role="radiogroup"
-      aria-label={t('brands.filter')}
+      accessibilityLabel={t('brands.filter')}
       data={brands}
       extraData={selectedId}
       renderItem={({ item: { id, name } }) => (

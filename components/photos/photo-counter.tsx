@@ -11,7 +11,7 @@ export function PhotoCounter({ index, total }: { index: number; total: number })
   const { colors } = useTheme();
   return (
     <View style={[styles.counter, { backgroundColor: colors.scrim }]}>
-      <AppText variant="captionLabel" color="onPhoto" aria-live="polite">
+      <AppText variant="captionLabel" color="onPhoto" accessibilityLiveRegion="polite">
         {t('photos.counter', { position: index + 1, total })}
       </AppText>
     </View>

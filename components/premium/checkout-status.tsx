@@ -33,7 +33,7 @@ export function CheckoutStatus({
   return (
     <View style={styles.waiting}>
       <ActivityIndicator color={colors.accent} />
-      <AppText aria-live="polite" style={styles.waitingText}>
+      <AppText accessibilityLiveRegion="polite" style={styles.waitingText}>
         {t('premium.waiting')}
       </AppText>
       <TextButton label={t('common.cancel')} onPress={cancel} />

@@ -3,16 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/layout/query-content';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { SearchIntroduction } from '@/components/search/search-introduction';
 import { SearchResultList } from '@/components/search/search-result-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useSearch } from '@/hooks/use-search';
 import type { Profile } from '@/lib/schemas/profile';
 
-type SearchContentProps = { profile: Profile; query: string };
+type SearchContentProps = { profile: Profile; query: string; onSuggest: (query: string) => void };
 
-/** query has at least one term. */
-export function SearchContent({ profile, query }: SearchContentProps): ReactNode {
+export function SearchContent({ profile, query, onSuggest }: SearchContentProps): ReactNode {
   const search = useSearch(profile, query);
+
+  // The introduction stays until the first results replace it, so no blank frame comes between.
+  const hasResults = search.data !== undefined && search.data.terms.length > 0;
+  if (query === '' || (!hasResults && !search.isError)) {
+    return <SearchIntroduction profileKind={profile.kind} onSelect={onSuggest} />;
+  }
   return (
     <QueryContent query={search}>
       {({ items, terms }) =>

@@ -8,7 +8,8 @@ import { useCopy } from '@/hooks/use-copy';
 import { useOpenEntry } from '@/hooks/use-open-entry';
 import type { SearchGroup, SearchItem } from '@/lib/search/groups';
 
-const INITIAL_ROW_COUNT = 8;
+/** The rows that fit above the keyboard. */
+const INITIAL_ROW_COUNT = 5;
 
 type SearchResultListProps = {
   profileId: string;
@@ -24,12 +25,13 @@ export function SearchResultList({
   onShowMore,
 }: SearchResultListProps): ReactNode {
   const listRef = useRef<FlatList<SearchItem>>(null);
+  const isScrolledRef = useRef(false);
   const openEntry = useOpenEntry(profileId);
   const copyText = useCopy();
 
   const termsKey = terms.join(' ');
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isScrolledRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [termsKey]);
 
   return (
@@ -47,6 +49,9 @@ export function SearchResultList({
       )}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={3}
+      onScroll={({ nativeEvent }) => {
+        isScrolledRef.current = nativeEvent.contentOffset.y > 0;
+      }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageStyles.content, styles.content]}

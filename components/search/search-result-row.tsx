@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardSegment } from '@/components/entries/card-segment';
 import { EntryRow, type EntryHandlers } from '@/components/entries/entry-row';
 import { Divider } from '@/components/ui/divider';
 import { TextButton } from '@/components/ui/text-button';
 import type { SearchGroup, SearchItem } from '@/lib/search/groups';
+import { useFormat } from '@/providers/format-provider';
 
 type SearchResultRowProps = EntryHandlers & {
   item: SearchItem;
@@ -20,7 +20,7 @@ export function SearchResultRow({
   onCopy,
   onShowMore,
 }: SearchResultRowProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { group, summary, isFirst, isLast, hasMore } = item;
   const groupTitle = t(`search.groups.${group}`);
 

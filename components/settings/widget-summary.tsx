@@ -18,7 +18,11 @@ export function WidgetSummary({ content }: { content: WidgetContent }): ReactNod
     <View style={[styles.summary, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <WidgetPreview content={content} />
       <View style={styles.text}>
-        <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE} aria-live="polite">
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          accessibilityLiveRegion="polite"
+        >
           {formatWidgetSelection(content.rows.length, t)}
         </AppText>
         <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>

@@ -12,7 +12,7 @@ import type { Profile } from '@/lib/schemas/profile';
 import type { TimelineFilter } from '@/lib/timeline/entries';
 import type { NewEntryKind } from '@/lib/timeline/new-entries';
 
-const INITIAL_ROW_COUNT = 9;
+const INITIAL_ROW_COUNT = 8;
 
 type TimelineListProps = {
   profile: Profile;

@@ -15,17 +15,13 @@ export function AppText({ variant = 'body', color, style, ...textProps }: AppTex
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[
-        styles.text,
-        TYPOGRAPHY[variant],
-        { color: getForegroundColor(theme, colorName) },
-        style,
-      ]}
+      style={[styles.text, styles[variant], { color: getForegroundColor(theme, colorName) }, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
   // Right-to-left text that the user wrote stays in line with the text around it.
   text: { textAlign: 'left' },
 });

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-type ChipRowProps = Pick<ViewProps, 'children' | 'role' | 'aria-label'> & {
+type ChipRowProps = Pick<ViewProps, 'children' | 'role' | 'accessibilityLabel'> & {
   /** One line that scrolls to the edges of the page or card, instead of wrapping. */
   isScrollable?: boolean;
 };

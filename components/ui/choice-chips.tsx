@@ -22,7 +22,7 @@ export function ChoiceChips<Value extends string>({
   isScrollable,
 }: ChoiceChipsProps<Value>): ReactNode {
   return (
-    <ChipRow role="radiogroup" aria-label={accessibilityLabel} isScrollable={isScrollable}>
+    <ChipRow role="radiogroup" accessibilityLabel={accessibilityLabel} isScrollable={isScrollable}>
       {values.map((value) => (
         <Chip
           key={value}

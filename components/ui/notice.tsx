@@ -15,7 +15,7 @@ export function Notice({ icon, tone, message, children }: NoticeProps): ReactNod
     <InsetPanel tone={tone} style={styles.notice}>
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
-        <AppText variant="caption" color={tone} aria-live="polite">
+        <AppText variant="caption" color={tone} accessibilityLiveRegion="polite">
           {message}
         </AppText>
         {children}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { use, type ReactNode } from 'react';
+import { I18nContext } from 'react-i18next';
 import {
   Pressable,
   StyleSheet,
@@ -22,14 +22,15 @@ export function Touchable({
   onCopy,
   ...pressableProps
 }: TouchableProps): ReactNode {
-  const { t } = useTranslation();
+  // Unlike useTranslation, this adds no subscription to each of a screen's many controls.
+  const { i18n } = use(I18nContext);
   return (
     <Pressable
       role="button"
       {...pressableProps}
       onPress={() => onPress?.()}
       onLongPress={onCopy && (() => onCopy())}
-      accessibilityActions={onCopy && [{ name: 'copy', label: t('common.copy') }]}
+      accessibilityActions={onCopy && [{ name: 'copy', label: i18n.t('common.copy') }]}
       onAccessibilityAction={onCopy && (() => onCopy())}
       style={({ pressed }) => [
         style,

@@ -2,6 +2,7 @@ import { get, set } from 'idb-keyval';
 import initSqlJs, { type Database } from 'sql.js';
 import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
+import { getUrlParameter } from '@/dev/preview/url-parameters';
 import { createFakeConnection } from '@/dev/sqlite.fake';
 import type { SqliteConnection } from '@/services/app-services';
 
@@ -13,6 +14,8 @@ export async function openBrowserConnection(): Promise<SqliteConnection> {
   const sqlJs = await initSqlJs({ locateFile: () => sqliteWasmUrl });
   const database = new sqlJs.Database(await get<Uint8Array>(DATABASE_KEY));
   const connection = createFakeConnection(database);
+  if (getUrlParameter('writes') === 'memory') return connection;
+
   let isInTransaction = false;
 
   async function persistAfter<Result>(sql: string, execution: Promise<Result>): Promise<Result> {

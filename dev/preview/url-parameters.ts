@@ -10,6 +10,8 @@ export type PreviewParameters = {
   camera?: 'denied';
   database?: 'broken';
   fontScale?: string;
+  /** Reads the stored database and keeps writes in memory. Storing one copies the whole file. */
+  writes?: 'memory';
 };
 
 export function getUrlParameter(name: keyof PreviewParameters): string | null {

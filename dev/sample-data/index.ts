@@ -1,5 +1,6 @@
 import { seedEverydayData } from '@/dev/sample-data/everyday';
 import { seedFamilyData } from '@/dev/sample-data/family';
+import { BENCHMARK_RECORD_COUNTS, seedGeneratedData } from '@/dev/sample-data/generated';
 import { seedLongTextData } from '@/dev/sample-data/long-text';
 import { seedRecordsToLimit } from '@/dev/sample-data/record-limit';
 import type { AppServices } from '@/services/app-services';
@@ -14,6 +15,12 @@ export const SAMPLE_DATA_SETS: Record<string, (services: AppServices) => Promise
   family: createDataSet(seedEverydayData, seedFamilyData),
   limit: createDataSet(seedEverydayData, seedRecordsToLimit),
   longText: createDataSet(seedLongTextData),
+  ...Object.fromEntries(
+    BENCHMARK_RECORD_COUNTS.map((recordCount) => [
+      `generated${recordCount}`,
+      createDataSet(({ db }) => seedGeneratedData(db, recordCount)),
+    ]),
+  ),
 };
 
 /** Seeds with Premium, then leaves the entitlement to the billing fake. */

@@ -102,3 +102,16 @@ body > div[style*='safe-area-inset'] {
     font-size: inherit;
   }
 }
+
+/* A browser ignores the weight of a font file when it picks a fallback for Chinese text. */
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: local('Noto Sans CJK TC Bold'), local('PingFangTC-Medium');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+
+@font-face {
+  font-family: PlusJakartaSans-ExtraBold;
+  src: local('Noto Sans CJK TC Bold'), local('PingFangTC-Semibold');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}

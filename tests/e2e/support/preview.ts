@@ -1,6 +1,13 @@
 import path from 'node:path';
 
-import { test as baseTest, expect, type Locator, type Page, type Route } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+  type Route,
+} from '@playwright/test';
 
 import type { PreviewParameters } from '@/dev/preview/url-parameters';
 import { getVariantMetadata } from '@/tests/e2e/support/variant-metadata';
@@ -32,12 +39,16 @@ export const test = baseTest.extend<PreviewFixtures>({
     { auto: true },
   ],
   context: async ({ context }, runTest) => {
-    await context.route(`${PREVIEW_ORIGIN}/**`, serveExportedFile);
+    await servePreview(context);
     // The clock keeps running from this time, because animations measure their progress with it.
     await context.clock.install({ time: START_TIME });
     await runTest(context);
   },
 });
+
+export async function servePreview(context: BrowserContext): Promise<void> {
+  await context.route(`${PREVIEW_ORIGIN}/**`, serveExportedFile);
+}
 
 function serveExportedFile(route: Route): Promise<void> {
   const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
