@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FormContent } from '@/components/layout/form-content';
 import { Screen } from '@/components/layout/screen';
@@ -53,12 +54,11 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const showToast = useToast();
   const goBack = useGoBack();
   const { isDirty } = useFormState({ control: form.control });
-  const { closeEditor, isClosing } = useEditorExit(isDirty);
+  const { isEditable, writeAndClose } = useEditorExit(isDirty);
   const [isGated] = useState(isSensitive);
 
   async function saveValues(values: Output): Promise<void> {
-    if (isClosing() || (await onSave(values)) === false) return;
-    closeEditor();
+    if (!(await writeAndClose(() => onSave(values)))) return;
     showToast({ kind: 'success', text: t('editor.saved') });
     onSaved?.();
   }
@@ -73,33 +73,39 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const confirmDeletion = useAction(async ({ onDelete, label, ...question }: Deletion) => {
     if (!(await confirm({ ...question, confirmLabel: t('common.delete'), isDestructive: true })))
       return;
-    await onDelete();
-    closeEditor();
-    showToast({ kind: 'success', text: t('editor.deleted') });
+    if (await writeAndClose(onDelete)) showToast({ kind: 'success', text: t('editor.deleted') });
   }, t('errors.deleteFailed'));
 
   return (
     <Screen title={title} profileId={profileId} isForm>
       <SensitiveGate isSensitive={isGated}>
-        <FormContent
-          footer={
-            <ButtonRow>
-              <Button variant="secondary" label={t('common.cancel')} onPress={goBack} />
-              <Button label={t('common.save')} onPress={submitForm} />
-            </ButtonRow>
-          }
-        >
-          {children}
-          {deletion && (
-            <TextButton
-              icon="trash-can-outline"
-              color="red"
-              label={deletion.label}
-              onPress={() => confirmDeletion(deletion)}
-            />
-          )}
-        </FormContent>
+        {/* A screen that is opened during a write would take the focus that closing needs. */}
+        <View collapsable={false} style={[styles.form, !isEditable && styles.disabled]}>
+          <FormContent
+            footer={
+              <ButtonRow>
+                <Button variant="secondary" label={t('common.cancel')} onPress={goBack} />
+                <Button label={t('common.save')} onPress={submitForm} />
+              </ButtonRow>
+            }
+          >
+            {children}
+            {deletion && (
+              <TextButton
+                icon="trash-can-outline"
+                color="red"
+                label={deletion.label}
+                onPress={() => confirmDeletion(deletion)}
+              />
+            )}
+          </FormContent>
+        </View>
       </SensitiveGate>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+  disabled: { pointerEvents: 'none' },
+});
