@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { Fragment, type ReactNode } from 'react';
 
 import { QueryContent, type QueryState } from '@/components/layout/query-content';
 import { Screen } from '@/components/layout/screen';
@@ -11,7 +12,12 @@ type EditorLoaderProps<Data> = {
 
 /** Holds the frame until query has data. A later read error leaves the editor and its draft. */
 export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+  const { params } = useRoute();
+  if (query.data !== undefined) {
+    // A quick tap on a second row changes the params of the open editor. Without the key, it would
+    // keep the first row's draft and sensitive gate, and save that draft over the second row.
+    return <Fragment key={JSON.stringify(params)}>{children(query.data)}</Fragment>;
+  }
   return (
     <Screen title={title}>
       <QueryContent query={query}>{children}</QueryContent>
