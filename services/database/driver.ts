@@ -10,6 +10,7 @@ import {
 } from 'kysely';
 
 import type { SqliteConnection, SqliteValue } from '@/services/app-services';
+import { logError } from '@/services/logging';
 
 /** Kysely queues every query behind an open transaction, since SqliteAdapter has one connection. */
 export function createDialect(sqlite: SqliteConnection): Dialect {
@@ -39,7 +40,10 @@ function createDriver(sqlite: SqliteConnection): Driver {
     acquireConnection: () => Promise.resolve(connection),
     beginTransaction: () => runStatement('begin'),
     commitTransaction: () => runStatement('commit'),
-    rollbackTransaction: () => runStatement('rollback'),
+    // After an error such as a full disk, SQLite has already rolled back and this statement fails.
+    // Kysely would then reject with that failure in place of the cause.
+    rollbackTransaction: () =>
+      runStatement('rollback').catch((error: unknown) => logError('rollback', error)),
     releaseConnection: () => Promise.resolve(),
     destroy: () => Promise.resolve(),
   };
