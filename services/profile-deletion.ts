@@ -4,6 +4,7 @@ import { SELF_PROFILE_ID } from '@/constants/records';
 import type { ProfileContentCounts } from '@/lib/profiles';
 import type { Database } from '@/services/database/tables';
 import type { LimitedTable } from '@/services/entitlements';
+import { logError } from '@/services/logging';
 import { deletePhotos, parsePhotoNames } from '@/services/photos';
 import type { EntryTable } from '@/services/profile-entries';
 import type { ServiceContext } from '@/services/service-context';
@@ -43,9 +44,7 @@ export async function deleteProfile(
   if (profileId === SELF_PROFILE_ID) {
     throw new RangeError(`The self profile cannot be deleted: profileId=${profileId}`);
   }
-  if ((await getSettings(keyValueStore)).activeProfileId === profileId) {
-    await updateSettings(keyValueStore, { activeProfileId: SELF_PROFILE_ID });
-  }
+  const { activeProfileId } = await getSettings(keyValueStore);
   const photoNames = await db.transaction().execute(async (transaction) => {
     const names = [
       ...(await listPhotoNames(transaction, 'brandRecords', profileId)),
@@ -55,6 +54,11 @@ export async function deleteProfile(
     return names;
   });
   await deletePhotos(photoStore, photoNames);
+  if (activeProfileId !== profileId) return;
+  // The profile is already deleted, and an activeProfileId without a profile reads as self.
+  await updateSettings(keyValueStore, { activeProfileId: SELF_PROFILE_ID }).catch(
+    (error: unknown) => logError('updateSettings(activeProfileId)', error),
+  );
 }
 
 async function listPhotoNames(
