@@ -28,6 +28,15 @@ test('keeps fields in the order of selection, once each', async () => {
   expect(await getSelectedKeys()).toEqual(['waist', 'height']);
 });
 
+test('keeps both of two fields that are selected at once', async () => {
+  await Promise.all([
+    setWidgetFieldSelected(context, 'waist', true),
+    setWidgetFieldSelected(context, 'height', true),
+  ]);
+
+  expect(await getSelectedKeys()).toEqual(['waist', 'height']);
+});
+
 test('refuses a fifth field', async () => {
   await updateSettings(context.keyValueStore, { widgetFieldKeys: FOUR_KEYS });
 

@@ -14,20 +14,27 @@ export function getWidgetMeasurements(db: Database): Promise<CurrentMeasurements
 }
 
 /** Resolves to the reason for a refusal, or to null once the selection is saved. */
-export async function setWidgetFieldSelected(
+export function setWidgetFieldSelected(
   { db, keyValueStore }: ServiceContext,
   fieldKey: MeasurementKey,
   isSelected: boolean,
 ): Promise<WidgetRefusal | null> {
-  const { widgetFieldKeys } = await getSettings(keyValueStore);
-  const otherKeys = widgetFieldKeys.filter((key) => key !== fieldKey);
-  if (isSelected) {
-    const refusal = getWidgetRefusal(fieldKey, otherKeys, await getWidgetMeasurements(db));
-    if (refusal) return refusal;
-  }
+  // Holding the one connection queues a second tap, which would overwrite the first one's change.
+  return db.connection().execute(async (connection) => {
+    const { widgetFieldKeys } = await getSettings(keyValueStore);
+    const otherKeys = widgetFieldKeys.filter((key) => key !== fieldKey);
+    if (isSelected) {
+      const refusal = getWidgetRefusal(
+        fieldKey,
+        otherKeys,
+        await getWidgetMeasurements(connection),
+      );
+      if (refusal) return refusal;
+    }
 
-  await updateSettings(keyValueStore, {
-    widgetFieldKeys: isSelected ? [...otherKeys, fieldKey] : otherKeys,
+    await updateSettings(keyValueStore, {
+      widgetFieldKeys: isSelected ? [...otherKeys, fieldKey] : otherKeys,
+    });
+    return null;
   });
-  return null;
 }
