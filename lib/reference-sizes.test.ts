@@ -46,6 +46,11 @@ test('a size is converted on its stored scale, not on that of the profile', () =
   expect(getLabels(measurements, 'shoes', 'men').UK).toBe('6');
 });
 
+test('an adult UK size in a child’s profile is converted on the adult scale', () => {
+  const measurements = buildCurrentMeasurements({ fieldKey: 'shoeSizeUk', value: '6' });
+  expect(getLabels(measurements, 'shoes', 'child').JP).toBe('24.5');
+});
+
 test('an estimate lists its sensitive inputs', () => {
   const [estimate] = getReferenceSizes(
     buildCurrentMeasurements({ ...FOOT_LENGTH, sensitive: true }),

@@ -1,10 +1,10 @@
-import type { FieldKey } from '@/constants/fields';
+import { SIZE_FIELDS, type FieldKey } from '@/constants/fields';
 import type { SizeCategory, SizingGroup } from '@/constants/sizes';
-import { getSizeKeys } from '@/lib/fields';
+import { findSizeKey, getSizeKeys } from '@/lib/fields';
 import { convertLength } from '@/lib/length';
 import { getLength, getRecordedSize } from '@/lib/measurements';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
-import { convertSize } from '@/lib/size-conversion';
+import { convertSize, type RecordedSize } from '@/lib/size-conversion';
 import { estimateSizes, type SizeEstimate } from '@/lib/size-estimates';
 
 /** An estimate is as sensitive as its inputs; sensitiveKeys lists those that are marked. */
@@ -30,7 +30,7 @@ export function getReferenceSizes(
     (estimate) => estimate.category === category,
   );
   const fromSizes = recordedSizes.map((size) =>
-    convertSize({ ...size, sizingGroup: size.sizingGroup ?? sizingGroup }),
+    convertSize({ ...size, sizingGroup: getConversionGroup(size, sizingGroup) }),
   );
   const estimates = [fromLengths, ...fromSizes].find((candidates) => candidates.length > 0) ?? [];
 
@@ -40,6 +40,16 @@ export function getReferenceSizes(
       ...estimate,
       sensitiveKeys: sensitiveKeys.filter((key) => estimate.inputKeys.includes(key)),
     }));
+}
+
+/** On a 'byAge' scale, a size without a group is an adult's, also in a child's profile. */
+function getConversionGroup(
+  { category, system, sizingGroup }: RecordedSize,
+  profileGroup: SizingGroup | null,
+): SizingGroup | null {
+  const sizeKey = findSizeKey(category, system);
+  const isByAge = sizeKey !== undefined && SIZE_FIELDS[sizeKey].scale === 'byAge';
+  return sizingGroup ?? (isByAge && profileGroup === 'child' ? null : profileGroup);
 }
 
 function getLengthsMm(measurements: CurrentMeasurements): Partial<Record<FieldKey, number>> {
