@@ -15,7 +15,8 @@ export function FormField({ label, hint, errorMessage, children }: FormFieldProp
       {errorMessage === undefined ? (
         hint !== undefined && <AppText variant="caption">{hint}</AppText>
       ) : (
-        <AppText variant="caption" color="red" aria-live="polite">
+        // React Native maps aria-live on a View, but not on a Text.
+        <AppText variant="caption" color="red" accessibilityLiveRegion="polite">
           {errorMessage}
         </AppText>
       )}
