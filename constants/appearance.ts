@@ -1,10 +1,10 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-
 import type { FieldCategory } from './fields';
+import type glyphs from './icon-glyphs.json';
 import type { Fit, ProfileKind, RecordType } from './records';
 import type { Tone } from './theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** After naming a further MaterialCommunityIcons icon in code, run `npm run generate:icon-font`. */
+export type IconName = keyof typeof glyphs;
 
 export type Appearance = { icon: IconName; tone: Tone };
 

@@ -1,6 +1,9 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { logError } from '@/services/logging';
+
+// The default, a zero timeout, delays every result by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /**
  * All data is local and changes only through mutations, so nothing is retried or refetched.

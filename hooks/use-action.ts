@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLimitSheet } from '@/hooks/use-limit-sheet';
+import { useFormat } from '@/providers/format-provider';
 import { useToast } from '@/providers/toast-provider';
 import { DuplicateDateError, PremiumRequiredError } from '@/services/errors';
 import { logError } from '@/services/logging';
@@ -14,7 +14,7 @@ export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   failureMessage?: string,
 ): (...args: Args) => void {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const showToast = useToast();
   const showLimitSheet = useLimitSheet();
   const isRunningRef = useRef(false);

@@ -1,10 +1,10 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 
+import { IconSet } from '@/constants/icon-set';
 import { FONTS } from '@/constants/theme';
 import { logError } from '@/services/logging';
 
@@ -14,7 +14,7 @@ export function useAppFonts(): boolean {
     [FONTS.medium]: PlusJakartaSans_500Medium,
     [FONTS.semiBold]: PlusJakartaSans_600SemiBold,
     [FONTS.extraBold]: PlusJakartaSans_800ExtraBold,
-    ...MaterialCommunityIcons.font,
+    ...IconSet.font,
   });
 
   useEffect(() => {

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useFormat } from '@/providers/format-provider';
 import { isAccessGranted, useLock } from '@/providers/lock-provider';
 import { useToast } from '@/providers/toast-provider';
 import type { AuthenticationResult } from '@/services/app-services';
@@ -18,7 +17,7 @@ export function useAuthenticate(): () => Promise<boolean> {
 
 /** A success and a cancelled prompt need no message. */
 export function useShowAuthenticationResult(): (result: AuthenticationResult) => void {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const showToast = useToast();
 
   return (result) => {

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { useProfileValues } from '@/hooks/use-profiles';
 import { useServiceQuery } from '@/hooks/use-service-query';
 import type { ProfileValues } from '@/lib/profile-values';
@@ -12,8 +14,12 @@ type HomeQuery = { data: HomeData | undefined; isError: boolean; refetch: () => 
 /** The values are a query of their own, so a scenario opens on what Home has already read. */
 export function useHomeData(profileId: string): HomeQuery {
   const values = useProfileValues(profileId);
-  const activity = useServiceQuery(['scenarioActivity', profileId], async ({ db }) =>
-    getScenarioActivity(db, profileId, await listScenarios(db)),
+  const isFocused = useIsFocused();
+  // A save in an editor does not wait for tiles that nobody can see.
+  const activity = useServiceQuery(
+    ['scenarioActivity', profileId],
+    async ({ db }) => getScenarioActivity(db, profileId, await listScenarios(db)),
+    { isPaused: !isFocused },
   );
   return {
     data: values.data && activity.data && { values: values.data, activity: activity.data },

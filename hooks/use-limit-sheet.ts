@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { FREE_RECORD_LIMIT } from '@/constants/limits';
+import { useFormat } from '@/providers/format-provider';
 import { useSheets } from '@/providers/sheet-provider';
 import { playLimitHaptic } from '@/services/device/haptics';
 import type { PremiumFeature } from '@/services/errors';
@@ -10,7 +10,7 @@ import type { PremiumFeature } from '@/services/errors';
 type LimitEvent = 'reached' | 'refused';
 
 export function useLimitSheet(): (feature: PremiumFeature, event: LimitEvent) => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const { confirm } = useSheets();
 

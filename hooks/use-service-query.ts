@@ -15,6 +15,8 @@ type Read<Data> = (services: ServiceContext) => Promise<Data>;
 type QueryOptions = {
   /** While queryKey changes, as it does with typing, keep showing the previous result. */
   shouldKeepPreviousData?: boolean;
+  /** Keeps the last result through writes, and reads again once it is false. */
+  isPaused?: boolean;
 };
 
 export type PagedQuery<Item> = {
@@ -30,12 +32,13 @@ export type PagedQuery<Item> = {
 export function useServiceQuery<Data>(
   queryKey: QueryKey,
   read: Read<Data>,
-  { shouldKeepPreviousData }: QueryOptions = {},
+  { shouldKeepPreviousData, isPaused }: QueryOptions = {},
 ): UseQueryResult<Data> {
   const services = useServices();
   return useQuery({
     queryKey,
     queryFn: () => read(services),
+    enabled: !isPaused,
     placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -50,7 +53,7 @@ export function useSnapshotQuery<Data>(queryKey: QueryKey, read: Read<Data>): Us
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   readPage: (services: ServiceContext, cursor: string | undefined) => Promise<Page<Item>>,
-  { shouldKeepPreviousData }: QueryOptions = {},
+  { shouldKeepPreviousData, isPaused }: QueryOptions = {},
 ): PagedQuery<Item> {
   const services = useServices();
   const { data, isError, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery<
@@ -65,6 +68,7 @@ export function usePagedQuery<Item>(
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    enabled: !isPaused,
     placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
   });
 

@@ -5,7 +5,7 @@ import { convertLength } from '@/lib/length';
 import { getLength, getRecordedSize } from '@/lib/measurements';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
 import { convertSize, type RecordedSize } from '@/lib/size-conversion';
-import { estimateSizes, type SizeEstimate } from '@/lib/size-estimates';
+import { estimateCategorySizes, type SizeEstimate } from '@/lib/size-estimates';
 
 /** An estimate is as sensitive as its inputs; sensitiveKeys lists those that are marked. */
 export type ReferenceSize = SizeEstimate & { sensitiveKeys: FieldKey[] };
@@ -26,9 +26,7 @@ export function getReferenceSizes(
     .filter(({ sensitive }) => sensitive)
     .map(({ fieldKey }) => fieldKey);
 
-  const fromLengths = estimateSizes(getLengthsMm(measurements), sizingGroup).filter(
-    (estimate) => estimate.category === category,
-  );
+  const fromLengths = estimateCategorySizes(category, getLengthsMm(measurements), sizingGroup);
   const fromSizes = recordedSizes.map((size) =>
     convertSize({ ...size, sizingGroup: getConversionGroup(size, sizingGroup) }),
   );

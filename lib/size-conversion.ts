@@ -4,7 +4,7 @@ import { findSizeKey } from '@/lib/fields';
 import { getLabelGroup, listCharts } from '@/lib/size-charts';
 import type { SizeChart } from '@/lib/size-charts/chart-types';
 import { normalizeTypedLabel } from '@/lib/size-charts/labels';
-import { estimateSizes, type SizeEstimate } from '@/lib/size-estimates';
+import { estimateCategorySizes, type SizeEstimate } from '@/lib/size-estimates';
 
 export type RecordedSize = {
   category: SizeCategory;
@@ -24,8 +24,8 @@ export function convertSize(size: RecordedSize): SizeEstimate[] {
     .find((chartLengthsMm) => chartLengthsMm !== null);
   if (!sizeKey || !lengthsMm) return [];
 
-  return estimateSizes(lengthsMm, getChartGroup(category, size.sizingGroup))
-    .filter((estimate) => estimate.category === category && estimate.system !== system)
+  return estimateCategorySizes(category, lengthsMm, getChartGroup(category, size.sizingGroup))
+    .filter((estimate) => estimate.system !== system)
     .map((estimate) => ({ ...estimate, inputKeys: [sizeKey] }));
 }
 

@@ -1,6 +1,12 @@
 import { SIZE_FIELDS, type FieldKey, type LengthKey, type SizeField } from '@/constants/fields';
 import type { SizeChartId } from '@/constants/size-charts';
-import type { SizeCategory, SizeSystem, SizingGroup } from '@/constants/sizes';
+import {
+  SIZE_CATEGORIES,
+  type SizeCategory,
+  type SizeSystem,
+  type SizingGroup,
+} from '@/constants/sizes';
+import { getSizeKeys } from '@/lib/fields';
 import { getLabelGroup, listCharts } from '@/lib/size-charts';
 import type { LengthsMm } from '@/lib/size-charts/chart-types';
 
@@ -19,8 +25,18 @@ export function estimateSizes(
   lengthsMm: Partial<Record<FieldKey, number>>,
   sizingGroup: SizingGroup | null,
 ): SizeEstimate[] {
-  return Object.values(SIZE_FIELDS).flatMap(
-    (field) => estimateSize(field, lengthsMm, sizingGroup) ?? [],
+  return SIZE_CATEGORIES.flatMap((category) =>
+    estimateCategorySizes(category, lengthsMm, sizingGroup),
+  );
+}
+
+export function estimateCategorySizes(
+  category: SizeCategory,
+  lengthsMm: LengthsMm,
+  sizingGroup: SizingGroup | null,
+): SizeEstimate[] {
+  return getSizeKeys(category).flatMap(
+    (key) => estimateSize(SIZE_FIELDS[key], lengthsMm, sizingGroup) ?? [],
   );
 }
 

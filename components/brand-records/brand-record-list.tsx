@@ -33,7 +33,7 @@ export function BrandRecordList({
   return (
     <PagedList
       query={recordsQuery}
-      initialNumToRender={3}
+      initialNumToRender={2}
       renderItem={(record) => <BrandRecordCard record={record} />}
       header={
         <>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui/pill';
 import type { CutTendency } from '@/constants/records';
+import { useFormat } from '@/providers/format-provider';
 
 export function CutPill({ cutTendency }: { cutTendency: CutTendency }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <Pill
       tone={cutTendency === 'trueToSize' ? 'green' : 'amber'}

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { FIT_APPEARANCES } from '@/constants/appearance';
 import { FITS, type Fit } from '@/constants/records';
 import { SPACING } from '@/constants/theme';
+import { useFormat } from '@/providers/format-provider';
 import { useTheme } from '@/providers/theme-provider';
 
 /** Shows the fit by position and by label, so that colour never carries it alone. */
 export function FitIndicator({ fit }: { fit: Fit }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { colors, tones } = useTheme();
   const { tone } = FIT_APPEARANCES[fit];
 

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
+import { useFormat } from '@/providers/format-provider';
 import { useTheme } from '@/providers/theme-provider';
 
 /** The dashed violet card that only estimates sit in. */
@@ -17,7 +17,7 @@ export function EstimateCard({ children }: PropsWithChildren): ReactNode {
 }
 
 export function EstimateBadge(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return <Pill tone="violet" icon="approximately-equal" label={t('estimates.badge')} />;
 }
 

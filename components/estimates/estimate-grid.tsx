@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -13,6 +12,7 @@ import { ESTIMATE_SIGN } from '@/lib/format/estimates';
 import { formatEstimate, formatSizeScale } from '@/lib/format/sizes';
 import { MASK } from '@/lib/masking';
 import type { ReferenceSize } from '@/lib/reference-sizes';
+import { useFormat } from '@/providers/format-provider';
 
 type EstimateGridProps = { profileId: string; estimates: ReferenceSize[] };
 
@@ -33,7 +33,7 @@ function EstimateCell({
   profileId: string;
   estimate: ReferenceSize;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const copyText = useCopy();
   const { isMasked, reveal } = useMask(estimate.sensitiveKeys);

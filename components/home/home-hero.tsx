@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,12 +8,13 @@ import { Hero } from '@/components/ui/hero';
 import { TapeTicks } from '@/components/ui/tape-ticks';
 import { SPACING } from '@/constants/theme';
 import type { Profile } from '@/lib/schemas/profile';
+import { useFormat } from '@/providers/format-provider';
 
 /** How far the first card reaches up into the hero. */
 export const HERO_OVERLAP = 42;
 
 export function HomeHero({ profile }: { profile: Profile }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const insets = useSafeAreaInsets();
 
   return (

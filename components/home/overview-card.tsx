@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MainSizes } from '@/components/home/main-sizes';
@@ -17,6 +16,7 @@ import { isSizeKey } from '@/lib/fields';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
 import type { Profile } from '@/lib/schemas/profile';
 import { useAppData } from '@/providers/app-data-provider';
+import { useFormat } from '@/providers/format-provider';
 import { useTheme } from '@/providers/theme-provider';
 
 type OverviewCardProps = { profile: Profile; measurements: CurrentMeasurements };
@@ -40,7 +40,7 @@ export function OverviewCard({ profile, measurements }: OverviewCardProps): Reac
 }
 
 function SearchButton(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { colors } = useTheme();
   const navigation = useNavigation();
   return (
@@ -57,7 +57,7 @@ function SearchButton(): ReactNode {
 }
 
 function QuickStartRow({ profileId }: { profileId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
   const dismissQuickStart = useAction(() => updateSettings({ quickStartDismissed: true }));

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -16,11 +15,12 @@ import { useUpdateSettings } from '@/hooks/use-settings';
 import { getProfileName } from '@/lib/format/labels';
 import type { Profile } from '@/lib/schemas/profile';
 import { useAppData } from '@/providers/app-data-provider';
+import { useFormat } from '@/providers/format-provider';
 import { useSheets } from '@/providers/sheet-provider';
 import { useTheme } from '@/providers/theme-provider';
 
 export function ProfileSwitcher({ activeProfile }: { activeProfile: Profile }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { colors } = useTheme();
   const openProfileSheet = useProfileSheet(activeProfile.id);
   const name = getProfileName(activeProfile, t);
@@ -43,7 +43,7 @@ export function ProfileSwitcher({ activeProfile }: { activeProfile: Profile }): 
 }
 
 function useProfileSheet(activeProfileId: string): () => void {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const { profiles, subscription } = useAppData();
   const { chooseOption } = useSheets();

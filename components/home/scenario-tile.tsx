@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -8,13 +7,14 @@ import { useCardStyle } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Touchable } from '@/components/ui/touchable';
 import { getScenarioTitle, type Scenario } from '@/lib/scenarios';
+import { useFormat } from '@/providers/format-provider';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 type ScenarioTileProps = { scenario: Scenario; summary: string | null };
 
 export function ScenarioTile({ scenario, summary }: ScenarioTileProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const cardStyle = useCardStyle();
   const isFullWidth = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;

@@ -36,6 +36,7 @@ export function PagedList<Item extends { id: string }>({
           ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={emptyState}
           initialNumToRender={initialNumToRender}
+          maxToRenderPerBatch={4}
           windowSize={5}
           onEndReached={query.loadNextPage}
           onEndReachedThreshold={1}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -9,9 +8,10 @@ import { SPACING } from '@/constants/theme';
 import { useProfile } from '@/hooks/use-profiles';
 import { getProfileName } from '@/lib/format/labels';
 import { useAppData } from '@/providers/app-data-provider';
+import { useFormat } from '@/providers/format-provider';
 
 export function ProfileCaption({ profileId }: { profileId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { profiles } = useAppData();
   const profile = useProfile(profileId);
   if (profiles.length === 1) return null;

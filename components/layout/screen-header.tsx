@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useFormat } from '@/providers/format-provider';
 import { useTheme } from '@/providers/theme-provider';
 
 export type ScreenHeaderProps = {
@@ -26,7 +26,7 @@ export function ScreenHeader({
   isTab,
   headerAction,
 }: ScreenHeaderProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();

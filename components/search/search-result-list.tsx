@@ -48,6 +48,7 @@ export function SearchResultList({
         />
       )}
       initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={4}
       windowSize={3}
       onScroll={({ nativeEvent }) => {
         isScrolledRef.current = nativeEvent.contentOffset.y > 0;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { SATISFACTION_LEVELS } from '@/lib/schemas/style-record';
+import { useFormat } from '@/providers/format-provider';
 
 type StarRatingProps = { satisfaction: number | null; size?: number };
 
 export function StarRating({ satisfaction, size = 15 }: StarRatingProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   if (satisfaction === null) return null;
 
   return (

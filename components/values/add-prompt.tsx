@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { useFormat } from '@/providers/format-provider';
 
 /** The "+ Add" at the end of a row whose field has no value. */
 export function AddPrompt(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <View style={styles.prompt}>
       <Icon name="plus" color="accent" size={18} />

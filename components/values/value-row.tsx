@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { SPACING } from '@/constants/theme';
+import { useFormat } from '@/providers/format-provider';
 
 type ValueRowProps = {
   label: string;
@@ -30,7 +30,7 @@ export function ValueRow({
   onEnlarge,
   ...rowProps
 }: ValueRowProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <EnlargeableRow label={label} onEnlarge={onEnlarge}>
       <ListRow
@@ -53,7 +53,7 @@ type EnlargeableRowProps = { label: string; onEnlarge: () => void; children: Rea
 
 /** Puts the button that opens the full-screen card beside a row. */
 export function EnlargeableRow({ label, onEnlarge, children }: EnlargeableRowProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <View style={styles.row}>
       <View style={styles.content}>{children}</View>
