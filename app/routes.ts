@@ -2,10 +2,15 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FieldCategory, MeasurementKey } from '@/constants/fields';
-import type { DetailKey, ItemType, PreferenceCategory, StyleCategory } from '@/constants/records';
+import type {
+  DetailKey,
+  ItemType,
+  LensType,
+  PreferenceCategory,
+  StyleCategory,
+} from '@/constants/records';
 import type { SizeCategory } from '@/constants/sizes';
 import type { CounterItem } from '@/lib/counter-item';
-import type { LensType } from '@/lib/optical';
 import type { PremiumFeature } from '@/services/errors';
 import type { RecordTarget } from '@/services/service-context';
 

@@ -3,6 +3,7 @@ export const FREE_RECORD_LIMIT = 10;
 
 export const MAX_WIDGET_FIELD_COUNT = 4;
 export const MAX_PHOTOS_PER_RECORD = 10;
+export const MAX_SUGGESTION_COUNT = 6;
 
 /** Maximum text lengths, in UTF-16 code units. */
 export const MAX_SIZE_LENGTH = 40;

@@ -53,3 +53,17 @@ export type DetailKey = (typeof DETAIL_KEYS)[number];
 /** How long before its expiry a document is flagged. */
 export const NOTICE_PERIODS = ['60days', '6months', '9months'] as const;
 export type NoticePeriod = (typeof NOTICE_PERIODS)[number];
+
+/** The keys of a profile that hold its records. Each is also the name of a table. */
+export const RECORD_LISTS = [
+  'measurements',
+  'preferences',
+  'details',
+  'documents',
+  'brandRecords',
+  'styleRecords',
+] as const;
+export type RecordList = (typeof RECORD_LISTS)[number];
+
+export const LENS_TYPES = ['glasses', 'contacts'] as const;
+export type LensType = (typeof LENS_TYPES)[number];

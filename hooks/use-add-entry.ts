@@ -1,6 +1,7 @@
 import { useAction } from '@/hooks/use-action';
+import { useNewBrandRecord, useNewStyleRecord } from '@/hooks/use-new-record';
 import { useOpenEntry } from '@/hooks/use-open-entry';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { useFetchProfileValues } from '@/hooks/use-profile-entries';
 import { getFieldTarget, listProfileFieldChoices } from '@/lib/field-targets';
 import { getFieldAppearance } from '@/lib/format/entry-summaries';
 import { getKeys } from '@/lib/object-keys';
@@ -12,17 +13,16 @@ import {
   type NewEntryKind,
 } from '@/lib/timeline/new-entries';
 import { useFormat } from '@/providers/format-provider';
-import { useServices } from '@/providers/services-provider';
 import { useSheets } from '@/providers/sheet-provider';
-import { getProfileValues } from '@/services/profile-values';
 
 /** Opens the editor for a new record. Without a kind, it asks for one first. */
 export function useAddEntry(profile: Profile): (kind?: NewEntryKind) => void {
   const format = useFormat();
   const { t } = format;
-  const { db } = useServices();
+  const fetchValues = useFetchProfileValues(profile.id);
   const { chooseOption } = useSheets();
-  const requirePremium = usePremiumGate();
+  const openNewBrandRecord = useNewBrandRecord(profile.id);
+  const openNewStyleRecord = useNewStyleRecord(profile.id);
   const openEntry = useOpenEntry(profile.id);
 
   function chooseKind(): Promise<NewEntryKind | null> {
@@ -38,7 +38,7 @@ export function useAddEntry(profile: Profile): (kind?: NewEntryKind) => void {
   }
 
   async function addFieldValue(kind: FieldEntryKind): Promise<void> {
-    const values = await getProfileValues(db, profile.id);
+    const values = await fetchValues();
     const choices = listProfileFieldChoices(profile.kind, values, format);
     const fieldKey = await chooseOption({
       title: t(`timeline.add.questions.${kind}`),
@@ -53,12 +53,17 @@ export function useAddEntry(profile: Profile): (kind?: NewEntryKind) => void {
 
   return useAction(async (presetKind?: NewEntryKind) => {
     const kind = presetKind ?? (await chooseKind());
-    if (kind === 'brandRecord' || kind === 'styleRecord') {
-      if (requirePremium(`${kind}s`)) openEntry({ kind });
-    } else if (kind === 'document') {
-      openEntry({ kind });
-    } else if (kind !== null) {
-      await addFieldValue(kind);
+    switch (kind) {
+      case null:
+        return;
+      case 'brandRecord':
+        return openNewBrandRecord();
+      case 'styleRecord':
+        return openNewStyleRecord();
+      case 'document':
+        return openEntry({ kind });
+      default:
+        return addFieldValue(kind);
     }
   }, t('errors.loadFailed'));
 }

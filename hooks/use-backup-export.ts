@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { RecordList } from '@/constants/records';
 import { useAction } from '@/hooks/use-action';
 import { useBackupTask, type BackupTask } from '@/hooks/use-backup-task';
 import { BackupError } from '@/lib/backup/backup-error';
 import type { Serialization } from '@/lib/backup/backup-format';
-import type { RecordList } from '@/lib/backup/backup-schema';
 import { useAuthorization } from '@/providers/authorization-provider';
 import { useServices } from '@/providers/services-provider';
 import { useToast } from '@/providers/toast-provider';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useProfileValues } from '@/hooks/use-profiles';
-import { useServiceQuery } from '@/hooks/use-service-query';
+import { useProfileValues } from '@/hooks/use-profile-entries';
+import { useServiceQuery, type QueryState } from '@/hooks/use-service-query';
 import type { ProfileValues } from '@/lib/profile-values';
 import type { ScenarioActivity } from '@/lib/scenario-summary';
 import { getScenarioActivity } from '@/services/scenario-activity';
@@ -9,10 +9,8 @@ import { listScenarios } from '@/services/scenarios';
 
 export type HomeData = { values: ProfileValues; activity: Record<string, ScenarioActivity> };
 
-type HomeQuery = { data: HomeData | undefined; isError: boolean; refetch: () => Promise<unknown> };
-
 /** The values are a query of their own, so a scenario opens on what Home has already read. */
-export function useHomeData(profileId: string): HomeQuery {
+export function useHomeData(profileId: string): QueryState<HomeData> {
   const values = useProfileValues(profileId);
   const isFocused = useIsFocused();
   // A save in an editor does not wait for tiles that nobody can see.

@@ -11,9 +11,9 @@ import { useFormat } from '@/providers/format-provider';
 
 type MeasurementActions = {
   isMasked: boolean;
-  reveal: () => void;
-  copy: () => void;
-  enlarge: () => void;
+  revealValue: () => void;
+  copyValue: () => void;
+  enlargeValue: () => void;
 };
 
 export function useMeasurementActions(measurement: Measurement): MeasurementActions {
@@ -21,15 +21,15 @@ export function useMeasurementActions(measurement: Measurement): MeasurementActi
   const format = useFormat();
   const navigation = useNavigation();
   const copyText = useCopy();
-  const { isMasked, reveal } = useMask(sensitive ? [fieldKey] : []);
+  const { isMasked, revealValue } = useMask(sensitive ? [fieldKey] : []);
   const { text } = formatMeasurement(measurement, format);
   const size = getRecordedSize(measurement);
 
   return {
     isMasked,
-    reveal,
-    copy: () => copyText(text, sensitive),
-    enlarge: () =>
+    revealValue,
+    copyValue: () => copyText(text, sensitive),
+    enlargeValue: () =>
       navigation.navigate('CounterCard', {
         profileId,
         title: getValueLabel(fieldKey, format.t),

@@ -14,8 +14,7 @@ import { pickPhotosWithDraft } from '@/services/editor-drafts';
 
 export type PhotoSession = {
   isPicking: boolean;
-  /** The source that the last pick had no permission for. */
-  deniedSource: PhotoSource | null;
+  isCameraDenied: boolean;
   addPhotos: (source: PhotoSource) => void;
   /** Returns false, and tells the user, while a save would leave out photos being encoded. */
   requirePhotosReady: () => boolean;
@@ -36,7 +35,7 @@ export function usePhotoSession<Input extends { photoNames?: string[] }, Output>
   const services = useServices();
   const showToast = useToast();
   const [isPicking, setIsPicking] = useState(false);
-  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
   const trackPhotos = useUnsavedPhotos(isPicking);
 
   function mergeValues(changes: EditorDraft['values']): void {
@@ -60,7 +59,7 @@ export function usePhotoSession<Input extends { photoNames?: string[] }, Output>
       draft: { routeName, params, values: form.getValues() },
     }).finally(() => setIsPicking(false));
 
-    setDeniedSource(result.status === 'denied' ? source : null);
+    setIsCameraDenied(result.status === 'denied');
     if (result.status !== 'picked') return;
     trackPhotos(result.photoNames);
     mergeValues({ photoNames: [...getPhotoNames(), ...result.photoNames] });
@@ -71,5 +70,5 @@ export function usePhotoSession<Input extends { photoNames?: string[] }, Output>
     return !isPicking;
   }
 
-  return { isPicking, deniedSource, addPhotos, requirePhotosReady };
+  return { isPicking, isCameraDenied, addPhotos, requirePhotosReady };
 }

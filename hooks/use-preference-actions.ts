@@ -5,7 +5,11 @@ import { useCopy } from '@/hooks/use-copy';
 import { getPreferenceCounterItems } from '@/lib/profile-entries';
 import type { Preference } from '@/lib/schemas/preference';
 
-type PreferenceActions = { edit: () => void; copy: () => void; enlarge: () => void };
+type PreferenceActions = {
+  openEditor: () => void;
+  copyValue: () => void;
+  enlargeValue: () => void;
+};
 
 /** preferences holds every preference of the profile, for the allergies on the full-screen card. */
 export function usePreferenceActions(
@@ -18,9 +22,10 @@ export function usePreferenceActions(
   const copyText = useCopy();
 
   return {
-    edit: () => navigation.navigate('PreferenceEditor', { profileId, recordId: id, category }),
-    copy: () => copyText(text),
-    enlarge: () =>
+    openEditor: () =>
+      navigation.navigate('PreferenceEditor', { profileId, recordId: id, category }),
+    copyValue: () => copyText(text),
+    enlargeValue: () =>
       navigation.navigate('CounterCard', {
         profileId,
         title: t(`profileData.preferences.names.${category}`),

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
 
+import type { LensType } from '@/constants/records';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { usePagedQuery, useSnapshotQuery, type PagedQuery } from '@/hooks/use-service-query';
 import type { CalendarDate } from '@/lib/calendar-date';
-import type { LensType } from '@/lib/optical';
 import type { Prescription } from '@/lib/prescription';
 import {
   createPrescriptionFormSchema,

@@ -1,13 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
 import { SELF_PROFILE_ID } from '@/constants/records';
 import type { SizingGroup } from '@/constants/sizes';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { useServiceQuery } from '@/hooks/use-service-query';
-import type { ProfileValues } from '@/lib/profile-values';
 import type { Profile } from '@/lib/schemas/profile';
 import { useAppData } from '@/providers/app-data-provider';
-import { getProfileValues } from '@/services/profile-values';
 import { setSizingGroup } from '@/services/profiles';
 
 /** Falls back to the self profile for the id of a profile that has been deleted. */
@@ -22,10 +17,6 @@ export function useProfile(profileId: string): Profile {
 
 export function useActiveProfile(): Profile {
   return useProfile(useAppData().settings.activeProfileId);
-}
-
-export function useProfileValues(profileId: string): UseQueryResult<ProfileValues> {
-  return useServiceQuery(['profileValues', profileId], ({ db }) => getProfileValues(db, profileId));
 }
 
 export function useSetSizingGroup(profileId: string): (sizingGroup: SizingGroup) => Promise<void> {

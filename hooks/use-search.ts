@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { PAGE_SIZE } from '@/constants/limits';
-import { useProfileValues } from '@/hooks/use-profiles';
-import { useServiceQuery } from '@/hooks/use-service-query';
+import { useProfileValues } from '@/hooks/use-profile-entries';
+import { useServiceQuery, type QueryState } from '@/hooks/use-service-query';
 import type { Profile } from '@/lib/schemas/profile';
 import { listSearchCandidates, type SearchCandidate } from '@/lib/search/candidates';
 import {
@@ -19,13 +19,7 @@ import { searchRecords } from '@/services/search';
 /** terms are those that items matched. They lag behind the query while it is being read. */
 export type SearchResults = { terms: string[]; items: SearchItem[] };
 
-type SearchQuery<Data> = {
-  data: Data | undefined;
-  isError: boolean;
-  refetch: () => Promise<unknown>;
-};
-
-type Search = SearchQuery<SearchResults> & { showMore: (group: SearchGroup) => void };
+type Search = QueryState<SearchResults> & { showMore: (group: SearchGroup) => void };
 
 const INITIAL_LIMITS: GroupLimits = {};
 
@@ -72,7 +66,7 @@ function useTermFilterBuilder(): ReturnType<typeof createTermFilterBuilder> {
   return createTermFilterBuilder(useFormat().t);
 }
 
-function useSearchCandidates({ id, kind }: Profile): SearchQuery<SearchCandidate[][]> {
+function useSearchCandidates({ id, kind }: Profile): QueryState<SearchCandidate[][]> {
   const format = useFormat();
   const { data: values, isError, refetch } = useProfileValues(id);
   return { data: values && listSearchCandidates(kind, values, format), isError, refetch };

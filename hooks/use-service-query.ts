@@ -19,12 +19,15 @@ type QueryOptions = {
   isPaused?: boolean;
 };
 
-export type PagedQuery<Item> = {
-  /** Every loaded item, or undefined until the first page arrives. */
-  data: Item[] | undefined;
+export type QueryState<Data> = {
+  data: Data | undefined;
   isError: boolean;
-  hasNextPage: boolean;
   refetch: () => Promise<unknown>;
+};
+
+/** data holds every loaded item, and is undefined until the first page arrives. */
+export type PagedQuery<Item> = QueryState<Item[]> & {
+  hasNextPage: boolean;
   loadNextPage: () => void;
 };
 

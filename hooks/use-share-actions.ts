@@ -10,7 +10,7 @@ import { logError } from '@/services/logging';
  * On iOS a share never settles if the user chooses a target and then cancels it. Without this
  * timeout, useAction would ignore every later press of Share.
  */
-const SHARE_TIMEOUT_MS = 3000;
+export const SHARE_TIMEOUT_MS = 3000;
 
 type ShareActions = {
   shareText: (text: string) => void;

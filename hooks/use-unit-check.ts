@@ -8,7 +8,7 @@ import type { Profile } from '@/lib/schemas/profile';
 import { useFormat } from '@/providers/format-provider';
 import { useSheets } from '@/providers/sheet-provider';
 
-type Save = (fields: MeasurementFields) => Promise<unknown>;
+type SaveMeasurement = (fields: MeasurementFields) => Promise<false | void>;
 
 /**
  * Wraps save so that it first asks about an adult's new length that looks like inches typed as
@@ -17,8 +17,8 @@ type Save = (fields: MeasurementFields) => Promise<unknown>;
 export function useUnitCheck(
   profile: Profile,
   stored: MeasurementFields | undefined,
-  save: Save,
-): Save {
+  save: SaveMeasurement,
+): SaveMeasurement {
   const format = useFormat();
   const { chooseOption } = useSheets();
 

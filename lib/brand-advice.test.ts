@@ -1,7 +1,7 @@
 import { describeBrandAdvice, getBrandAdvice } from '@/lib/brand-advice';
 import type { BrandRecordInput } from '@/lib/schemas/brand-record';
-import { buildStoredBrandRecord } from '@/tests/builders';
-import { createFormatContext } from '@/tests/test-context';
+import { buildStoredBrandRecord } from '@/tests/support/builders';
+import { createFormatContext } from '@/tests/support/test-context';
 
 const CASES: [Partial<BrandRecordInput>, string, string][] = [
   [{ size: 'M', fit: 'justRight' }, 'M', 'M was just right in December 2026.'],

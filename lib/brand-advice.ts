@@ -14,6 +14,8 @@ export type BrandAdvice = {
   cutTendency: CutTendency | null;
 };
 
+const SIZE_LABEL_PATTERN = /^(\d\S*|X*[SML])$/i;
+
 const KINDS_BY_FIT: Record<Fit, AdviceKind> = {
   tooTight: 'sizeUp',
   slightlyTight: 'sizeUp',
@@ -41,9 +43,10 @@ export function sortBrandAdvice(
 }
 
 export function describeBrandAdvice(
-  { kind, size, latestRecord }: BrandAdvice,
+  advice: BrandAdvice,
   format: FormatContext,
 ): { answer: string; reason: string } {
+  const { kind, size, latestRecord } = advice;
   const { t } = format;
   const reason =
     kind === 'noted'
@@ -58,7 +61,11 @@ export function describeBrandAdvice(
       answer: t(kind === 'sizeUp' ? 'brands.advice.sizeUp' : 'brands.advice.sizeDown'),
       reason,
     };
-  // A note such as "half a size up" or "UK 6" is not a label on the record's own scale.
-  const isOnRecordScale = kind === 'sameSize' || /^\d\S*$/.test(size);
-  return { answer: isOnRecordScale ? formatBrandSize({ ...latestRecord, size }, t) : size, reason };
+  const answer = isSizeOnRecordScale(advice) ? formatBrandSize({ ...latestRecord, size }, t) : size;
+  return { answer, reason };
+}
+
+/** False for a note such as "half a size up" or "UK 6", and when there is no size. */
+export function isSizeOnRecordScale({ kind, size }: BrandAdvice): boolean {
+  return kind === 'sameSize' || (size !== null && SIZE_LABEL_PATTERN.test(size));
 }

@@ -1,6 +1,6 @@
 import type { ItemType } from '@/constants/records';
 import type { SizingGroup } from '@/constants/sizes';
-import { getBrandAdvice } from '@/lib/brand-advice';
+import { getBrandAdvice, isSizeOnRecordScale } from '@/lib/brand-advice';
 import type { FormatContext } from '@/lib/format/format-context';
 import { localizeDecimal } from '@/lib/format/text';
 import {
@@ -49,10 +49,12 @@ export function getStoredBrandForm(record: BrandRecord, format: FormatContext): 
 
 /** "Bought again": the same brand and item in the advised size, with the fit still to be given. */
 export function getRepeatBrandForm(source: BrandRecord, format: FormatContext): BrandFormValues {
+  const advice = getBrandAdvice(source, null);
+  const advisedSize = isSizeOnRecordScale(advice) ? advice.size : null;
   return {
     ...getBlankBrandForm(source.itemType, source.sizingGroup, format),
     brand: source.brand,
-    size: getBrandAdvice(source, null).size ?? '',
+    size: advisedSize ?? '',
     itemName: source.itemName ?? '',
     sizeSystem: source.sizeSystem,
     cutTendency: source.cutTendency,

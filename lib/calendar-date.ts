@@ -10,3 +10,11 @@ export function toCalendarDate(date: Date): CalendarDate {
 export function getToday(): CalendarDate {
   return toCalendarDate(new Date());
 }
+
+/** After a flight west, today can precede currentDate, whose entry a new one must still replace. */
+export function getNewEntryDate(
+  currentDate: CalendarDate | undefined,
+  today: CalendarDate,
+): CalendarDate {
+  return currentDate !== undefined && currentDate > today ? currentDate : today;
+}

@@ -1,7 +1,6 @@
 import type { Appearance } from '@/constants/appearance';
 import type { MeasurementKey } from '@/constants/fields';
-import type { DetailKey, PreferenceCategory } from '@/constants/records';
-import type { LensType } from '@/lib/optical';
+import type { DetailKey, LensType, PreferenceCategory } from '@/constants/records';
 import type { DocumentFields } from '@/lib/schemas/document';
 
 /** The screen that a row opens. Without a recordId, its editor creates a record. */

@@ -2,10 +2,10 @@ import { FIELD_CATEGORIES, type FieldCategory } from '@/constants/fields';
 import { getCategoryFieldKeys, listFieldCategories, summarizeFields } from '@/lib/field-categories';
 import { saveDetail, saveDocument, savePreference } from '@/services/profile-entries';
 import { getProfileValues } from '@/services/profile-values';
-import { SELF } from '@/tests/builders';
-import { seedPrescription } from '@/tests/prescriptions';
-import { seedMeasurement } from '@/tests/seed';
-import { createFormatContext, createTestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import { seedPrescription } from '@/tests/support/prescription-fixtures';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createFormatContext, createTestContext } from '@/tests/support/test-context';
 
 test('a person has every category', () => {
   expect(listFieldCategories('child')).toEqual(FIELD_CATEGORIES);

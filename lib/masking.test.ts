@@ -1,7 +1,7 @@
 import { formatMaskedDetail } from '@/lib/format/details';
 import { maskText } from '@/lib/masking';
 import { detailSchema, type DetailInput } from '@/lib/schemas/detail';
-import { createFormatContext } from '@/tests/test-context';
+import { createFormatContext } from '@/tests/support/test-context';
 
 test.each([
   ['1234567', '••••'],

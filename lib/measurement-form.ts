@@ -24,12 +24,12 @@ export function getMeasurementForm(
   const unit = isLengthKey(fieldKey)
     ? getDisplayUnit(fieldKey, stored?.unit ?? null, format)
     : null;
+  const defaultGroup = isSizeKey(fieldKey) ? defaults.sizingGroup : null;
   return {
     fieldKey,
     value: stored ? getInputText(stored, unit, format) : '',
     unit,
-    sizingGroup:
-      stored || !isSizeKey(fieldKey) ? (stored?.sizingGroup ?? null) : defaults.sizingGroup,
+    sizingGroup: stored ? stored.sizingGroup : defaultGroup,
     measuredAt: defaults.measuredAt,
     sensitive: stored?.sensitive ?? false,
   };

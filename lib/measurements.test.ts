@@ -1,5 +1,9 @@
 import { findMainSize, isDueForRemeasuring } from '@/lib/measurements';
-import { buildCurrentMeasurements, buildProfile, buildStoredMeasurement } from '@/tests/builders';
+import {
+  buildCurrentMeasurements,
+  buildProfile,
+  buildStoredMeasurement,
+} from '@/tests/support/builders';
 
 describe('findMainSize', () => {
   const measurements = buildCurrentMeasurements(

@@ -16,7 +16,6 @@ import type { Profile } from '@/lib/schemas/profile';
 import type { RecordedSize } from '@/lib/size-conversion';
 
 export const MAIN_SIZE_CATEGORIES = ['tops', 'bottoms', 'shoes', 'ring'] as const;
-export type MainSizeCategory = (typeof MAIN_SIZE_CATEGORIES)[number];
 
 const GROWTH_FIELD_KEYS: MeasurementKey[] = ['height', 'footLength'];
 const GROWTH_INTERVAL_MONTHS = 3;

@@ -1,6 +1,5 @@
+import { MAX_SUGGESTION_COUNT } from '@/constants/limits';
 import { getNameKey } from '@/lib/search-text';
-
-const MAX_SUGGESTION_COUNT = 6;
 
 /**
  * The names that contain text, those that start with it first. Of names that differ only in

@@ -1,4 +1,5 @@
-import type { OpticalField, OpticalKey } from '@/constants/fields';
+import { OPTICAL_FIELDS, type OpticalField, type OpticalKey } from '@/constants/fields';
+import type { LensType } from '@/constants/records';
 import { normalizeNumberText, parseDecimal, roundDecimal } from '@/lib/decimal';
 
 const ZERO_POWER_PATTERN = /^(plano|plan|pl|ds|sph|平光)$/;
@@ -45,9 +46,6 @@ export function removePowerSign(text: string): string {
   return text.replace(SIGN_PATTERN, '').trim();
 }
 
-export const LENS_TYPES = ['glasses', 'contacts'] as const;
-export type LensType = (typeof LENS_TYPES)[number];
-
 export function getLensType(key: OpticalKey): LensType {
-  return key.startsWith('contact') ? 'contacts' : 'glasses';
+  return OPTICAL_FIELDS[key].lensType;
 }

@@ -5,8 +5,8 @@ import {
   type PrescriptionFormValues,
 } from '@/lib/prescription-form';
 import { createErrorMap } from '@/lib/schemas/issues';
-import { buildPrescription } from '@/tests/prescriptions';
-import { createFormatContext } from '@/tests/test-context';
+import { buildPrescription } from '@/tests/support/prescription-fixtures';
+import { createFormatContext } from '@/tests/support/test-context';
 
 const format = createFormatContext();
 
@@ -15,7 +15,8 @@ function getErrors(texts: PrescriptionFormValues['texts']) {
     { texts, measuredAt: '2026-03-16', sensitive: false },
     { error: createErrorMap(format.t) },
   );
-  return Object.fromEntries(error?.issues.map(({ path, message }) => [path.at(-1), message]) ?? []);
+  const issues = error?.issues ?? [];
+  return Object.fromEntries(issues.map(({ path, message }) => [String(path.at(-1)), message]));
 }
 
 test.each([

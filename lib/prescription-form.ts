@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { OPTICAL_FIELDS, type OpticalKey } from '@/constants/fields';
+import type { LensType } from '@/constants/records';
 import type { CalendarDate } from '@/lib/calendar-date';
 import type { FormatContext } from '@/lib/format/format-context';
 import { localizeDecimal } from '@/lib/format/text';
@@ -11,9 +12,13 @@ import {
   isSignedField,
   parseOpticalValue,
   removePowerSign,
-  type LensType,
 } from '@/lib/optical';
-import { findPrescriptionValue, getPrescriptionKeys, type Prescription } from '@/lib/prescription';
+import {
+  findPrescriptionValue,
+  getPrescriptionKeys,
+  PAIRED_KEYS,
+  type Prescription,
+} from '@/lib/prescription';
 import { reportViolation, type RuleViolation } from '@/lib/schemas/issues';
 import { measurementSchema } from '@/lib/schemas/measurement';
 import { readOpticalValue } from '@/lib/schemas/measurement-rules';
@@ -25,14 +30,6 @@ export type PrescriptionFormValues = {
   texts: InputTexts;
   measuredAt: CalendarDate;
   sensitive: boolean;
-};
-
-/** The axis field of each cylinder field, and the reverse. */
-export const PAIRED_KEYS: Partial<Record<OpticalKey, OpticalKey>> = {
-  cylinderRight: 'axisRight',
-  axisRight: 'cylinderRight',
-  cylinderLeft: 'axisLeft',
-  axisLeft: 'cylinderLeft',
 };
 
 export function getPrescriptionForm(

@@ -1,8 +1,9 @@
 import { OPTICAL_FIELDS, type OpticalKey } from '@/constants/fields';
+import { LENS_TYPES, type LensType } from '@/constants/records';
 import type { CalendarDate } from '@/lib/calendar-date';
 import { isOpticalKey } from '@/lib/fields';
 import { getKeys } from '@/lib/object-keys';
-import { getLensType, LENS_TYPES, type LensType } from '@/lib/optical';
+import { getLensType } from '@/lib/optical';
 import type { CurrentMeasurements, MeasurementFields } from '@/lib/schemas/measurement';
 
 /** The rows of one lens type on one day. A field without a row was blank on that prescription. */
@@ -21,7 +22,8 @@ export type LensParameter = Record<Eye, OpticalKey> & {
   name: 'sphere' | 'cylinder' | 'axis' | 'add' | 'power' | 'baseCurve' | 'diameter' | 'distance';
 };
 
-export const LENS_PARAMETERS: Record<LensType, LensParameter[]> = {
+/** The first parameter of each lens type is its power. */
+export const LENS_PARAMETERS: Record<LensType, [LensParameter, ...LensParameter[]]> = {
   glasses: [
     { name: 'sphere', right: 'sphereRight', left: 'sphereLeft' },
     { name: 'cylinder', right: 'cylinderRight', left: 'cylinderLeft' },
@@ -39,6 +41,14 @@ export const DISTANCE_PARAMETER: LensParameter = {
   name: 'distance',
   right: 'pupillaryDistanceRight',
   left: 'pupillaryDistanceLeft',
+};
+
+/** The axis field of each cylinder field, and the reverse. */
+export const PAIRED_KEYS: Partial<Record<OpticalKey, OpticalKey>> = {
+  cylinderRight: 'axisRight',
+  axisRight: 'cylinderRight',
+  cylinderLeft: 'axisLeft',
+  axisLeft: 'cylinderLeft',
 };
 
 export function getPrescriptionKeys(lensType: LensType): OpticalKey[] {

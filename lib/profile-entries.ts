@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { FieldKey } from '@/constants/fields';
 import { DETAIL_KEYS, type DetailKey, type PreferenceCategory } from '@/constants/records';
 import type { CounterItem } from '@/lib/counter-item';
+import { joinList } from '@/lib/format/text';
 import type { Detail } from '@/lib/schemas/detail';
 import type { Preference } from '@/lib/schemas/preference';
 
@@ -36,7 +37,10 @@ export function getPreferenceCounterItems(
   const allergyItem: CounterItem = {
     kind: 'allergy',
     label: t('profileData.preferences.allergicTo'),
-    value: allergies.map((allergy) => allergy.text).join(t('formats.listSeparator')),
+    value: joinList(
+      allergies.map((allergy) => allergy.text),
+      t,
+    ),
   };
   return [{ value: text }, allergyItem];
 }

@@ -1,14 +1,6 @@
-import { PROFILE_KINDS, type ProfileKind } from '@/constants/records';
+import { PROFILE_KINDS, RECORD_LISTS, type ProfileKind } from '@/constants/records';
 
-export const PROFILE_CONTENT_KINDS = [
-  'measurements',
-  'preferences',
-  'details',
-  'documents',
-  'brandRecords',
-  'styleRecords',
-  'photos',
-] as const;
+export const PROFILE_CONTENT_KINDS = [...RECORD_LISTS, 'photos'] as const;
 
 /** measurements counts fields, not the rows of their history. */
 export type ProfileContentCounts = Record<(typeof PROFILE_CONTENT_KINDS)[number], number>;

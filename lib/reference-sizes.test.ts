@@ -1,5 +1,5 @@
 import { getReferenceSizes } from '@/lib/reference-sizes';
-import { buildCurrentMeasurements } from '@/tests/builders';
+import { buildCurrentMeasurements } from '@/tests/support/builders';
 
 const FOOT_LENGTH = { fieldKey: 'footLength', value: 245, unit: 'mm' } as const;
 const EU_SIZE = { fieldKey: 'shoeSizeEu', value: '42.5' } as const;

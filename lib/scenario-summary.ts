@@ -28,9 +28,7 @@ export function summarizeScenario(
 
   const summary = joinCaption([fieldSummary, brandSummary]);
   if (summary !== '') return summary;
-  return activity?.latestStyleRecord
-    ? summarizeStyleRecord(activity.latestStyleRecord, format)
-    : null;
+  return activity?.latestStyleRecord ? formatLatestStyle(activity.latestStyleRecord, format) : null;
 }
 
 function findKeyValue(
@@ -48,7 +46,9 @@ function findKeyValue(
     case 'drinks':
       return values.preferences.find(({ category }) => category === 'drink')?.text;
     case 'travel': {
-      const [document] = values.documents;
+      const { documents } = values;
+      const document =
+        documents.find(({ expiresAt }) => expiresAt >= format.today) ?? documents.at(-1);
       return (
         document && joinCaption([document.label, formatDate(document.expiresAt, format, 'month')])
       );
@@ -104,7 +104,7 @@ function summarizeValueCount(
   return count > 0 ? t('home.valueCount', { count }) : null;
 }
 
-function summarizeStyleRecord({ category, date }: StyleRecord, format: FormatContext): string {
+function formatLatestStyle({ category, date }: StyleRecord, format: FormatContext): string {
   const isThisYear = date.slice(0, 4) === format.today.slice(0, 4);
   return joinCaption([
     format.t(`common.recordTypes.${category}`),

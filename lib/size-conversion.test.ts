@@ -11,7 +11,7 @@ function getLabels(
 }
 
 describe('convertSize', () => {
-  it.each<[...SizeArguments, Record<string, string>]>([
+  test.each<[...SizeArguments, Record<string, string>]>([
     ['shoes', 'JP', 'women', '24.5', { EU: '38.5', US: '8', UK: '6', CN: '245' }],
     ['shoes', 'EU', null, '42.5', { UK: '9', JP: '27', CN: '270' }],
     ['shoes', 'EU', 'men', '34', { US: '3.5', UK: '2.5', JP: '21.5', CN: '215' }],
@@ -27,7 +27,7 @@ describe('convertSize', () => {
     expect(getLabels(category, system, group, label)).toEqual(expected);
   });
 
-  it("names the recorded size's field as the only input", () => {
+  test("names the recorded size's field as the only input", () => {
     const estimates = convertSize({
       category: 'shoes',
       system: 'EU',
@@ -37,7 +37,7 @@ describe('convertSize', () => {
     expect(estimates.map((size) => size.inputKeys)).toEqual(Array(3).fill(['shoeSizeEu']));
   });
 
-  it.each<[...SizeArguments, string]>([
+  test.each<[...SizeArguments, string]>([
     ['shoes', 'EU', null, '38,5', '38.5'],
     ['shoes', 'EU', null, '38½', '38.5'],
     ['shoes', 'EU', null, '38 1/2', '38.5'],
@@ -66,7 +66,7 @@ describe('convertSize', () => {
     expect(getLabels(category, system, group, typed)).toEqual(expected);
   });
 
-  it.each<[string, ...SizeArguments]>([
+  test.each<[string, ...SizeArguments]>([
     ['an empty label', 'shoes', 'EU', 'men', ''],
     ['a size outside the chart', 'shoes', 'EU', 'men', '70'],
     ['a size between steps', 'shoes', 'EU', 'men', '39.2'],
@@ -82,12 +82,12 @@ describe('convertSize', () => {
 });
 
 describe('listSizeLabels', () => {
-  it('lists labels in ascending order', () => {
+  test('lists labels in ascending order', () => {
     const expected = ['XXS', 'XS', 'S', 'M', 'L', 'XL', 'XXL', '3XL'];
     expect(listSizeLabels('tops', 'letter', 'men')).toEqual(expected);
   });
 
-  it.each<SizeArguments>([
+  test.each<SizeArguments>([
     ['shoes', 'EU', null, '34'],
     ['shoes', 'EU', 'child', '17'],
     ['shoes', 'US', 'child', '2C'],
@@ -98,7 +98,7 @@ describe('listSizeLabels', () => {
     expect(listSizeLabels(category, system, group)[0]).toBe(expected);
   });
 
-  it.each<[SizeCategory, SizeSystem, SizingGroup | null]>([
+  test.each<[SizeCategory, SizeSystem, SizingGroup | null]>([
     ['shoes', 'US', null],
     ['bottoms', 'EU', 'men'],
     ['ring', 'letter', 'women'],

@@ -1,10 +1,11 @@
 import { SIZE_FIELDS } from '@/constants/fields';
 import type { SizeCategory, SizeSystem, SizingGroup } from '@/constants/sizes';
 import { findSizeKey } from '@/lib/fields';
-import { getLabelGroup, listCharts } from '@/lib/size-charts';
+import { listCharts } from '@/lib/size-charts';
 import type { SizeChart } from '@/lib/size-charts/chart-types';
 import { normalizeTypedLabel } from '@/lib/size-charts/labels';
 import { estimateCategorySizes, type SizeEstimate } from '@/lib/size-estimates';
+import { getStoredSizingGroup } from '@/lib/size-scale';
 
 export type RecordedSize = {
   category: SizeCategory;
@@ -58,6 +59,6 @@ function listSourceCharts(
   return listCharts(category, getChartGroup(category, sizingGroup)).filter(
     (chart) =>
       chart.system === system &&
-      getLabelGroup(scale, chart.sizingGroup) === getLabelGroup(scale, sizingGroup),
+      getStoredSizingGroup(scale, chart.sizingGroup) === getStoredSizingGroup(scale, sizingGroup),
   );
 }

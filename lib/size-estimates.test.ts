@@ -14,7 +14,7 @@ function getLabels(
 }
 
 describe('shoes', () => {
-  it.each([
+  test.each([
     [215, '34', '2.5', '3.5', '4.5', '21.5'],
     [225, '35.5', '3.5', '4.5', '5.5', '22.5'],
     [235, '37', '4.5', '5.5', '6.5', '23.5'],
@@ -31,7 +31,7 @@ describe('shoes', () => {
     expect(getLabels('shoes', { footLength }, 'women')).toEqual({ ...shared, US: usWomen });
   });
 
-  it.each([
+  test.each([
     [100, '17', '1.5C', '2C'],
     [120, '19.5', '3.5C', '4C'],
     [135, '22', '5.5C', '6C'],
@@ -44,28 +44,28 @@ describe('shoes', () => {
     expect(getLabels('shoes', { footLength }, 'child')).toMatchObject({ EU, UK, US });
   });
 
-  it('rounds a tie to the larger size', () => {
+  test('rounds a tie to the larger size', () => {
     expect(getLabels('shoes', { footLength: 247.5 }, null).CN).toBe('250');
   });
 
-  it("uses the adult chart, without a US size, above a child's range", () => {
+  test("uses the adult chart, without a US size, above a child's range", () => {
     const expected = { EU: '42.5', UK: '9', JP: '27', CN: '270' };
     expect(getLabels('shoes', { footLength: 270 }, 'child')).toEqual(expected);
   });
 
-  it("marks the child scale when an adult's foot is below the adult range", () => {
+  test("marks the child scale when an adult's foot is below the adult range", () => {
     expect(estimateSizes({ footLength: 210 }, 'women')).toContainEqual(
       expect.objectContaining({ system: 'US', sizeLabel: '2.5Y', sizingGroup: 'child' }),
     );
   });
 
-  it.each([99, 351, NaN])('has no estimate for %d mm', (footLength) => {
+  test.each([99, 351, NaN])('has no estimate for %d mm', (footLength) => {
     expect(estimateSizes({ footLength }, 'men')).toEqual([]);
   });
 });
 
 describe('rings', () => {
-  it.each([
+  test.each([
     [49.3, { EU: '49', US: '5', UK: 'J½', JP: '9', CN: '9' }],
     [51.9, { US: '6', UK: 'L½' }],
     [54.4, { US: '7', UK: 'N½' }],
@@ -81,13 +81,13 @@ describe('rings', () => {
     expect(getLabels('ring', { ringCircumference }, null)).toMatchObject(expected);
   });
 
-  it('omits only the systems whose range has ended', () => {
+  test('omits only the systems whose range has ended', () => {
     expect(Object.keys(getLabels('ring', { ringCircumference: 38 }, null))).toEqual(['US', 'UK']);
   });
 });
 
 describe('clothing', () => {
-  it.each<[SizeCategory, SizingGroup, LengthsMm, Record<string, string>]>([
+  test.each<[SizeCategory, SizingGroup, LengthsMm, Record<string, string>]>([
     ['tops', 'women', { chest: 880 }, { letter: 'S', EU: '38', UK: '10', US: '6', JP: '13' }],
     ['tops', 'women', { chest: 830 }, { JP: '9' }],
     ['tops', 'women', { chest: 980 }, { letter: 'M' }],
@@ -110,13 +110,13 @@ describe('clothing', () => {
     expect(getLabels(category, lengthsMm, sizingGroup)).toMatchObject(expected);
   });
 
-  it('has no estimate when one of several lengths is above the chart', () => {
+  test('has no estimate when one of several lengths is above the chart', () => {
     expect(getLabels('bottoms', { waist: 680, hips: 1600 }, 'women')).toEqual({ jeans: '27' });
   });
 });
 
 describe('bras', () => {
-  it.each([
+  test.each([
     [750, 900, { EU: '75B', UK: '34B', US: '34B', JP: 'C75', CN: '75C' }],
     [730, 910, { EU: '75C', UK: '34C', US: '34C', JP: 'D75', CN: '75D' }],
     [900, 1130, { EU: '90F', UK: '40E', US: '40DDD', JP: 'F90', CN: '90F' }],
@@ -130,12 +130,12 @@ describe('bras', () => {
 describe('estimate metadata', () => {
   const lengthsMm = { height: 1650, chest: 880, underbust: 750, waist: 720, footLength: 245 };
 
-  it('has only adult shoe sizes without a sizing group', () => {
+  test('has only adult shoe sizes without a sizing group', () => {
     const names = estimateSizes(lengthsMm, null).map((size) => `${size.category} ${size.system}`);
     expect(names).toEqual(['shoes EU', 'shoes UK', 'shoes JP', 'shoes CN']);
   });
 
-  it.each([
+  test.each([
     ['women', { EU: null, US: 'women', UK: null, JP: null, CN: null }],
     ['child', { EU: null, US: 'child', UK: 'child', JP: null, CN: null }],
   ] as const)("sets sizingGroup by the field's scale for %s", (sizingGroup, expected) => {
@@ -144,7 +144,7 @@ describe('estimate metadata', () => {
     expect(groups).toEqual(expected);
   });
 
-  it.each([
+  test.each([
     ['tops', 'letter', 'en13402', ['chest']],
     ['tops', 'CN', 'gbt1335', ['chest', 'height', 'waist']],
     ['bottoms', 'jeans', 'jeans', ['waist']],
@@ -159,7 +159,7 @@ describe('estimate metadata', () => {
 });
 
 describe('getEstimateInputKeys', () => {
-  it.each<[SizeCategory, SizingGroup | null, string[]]>([
+  test.each<[SizeCategory, SizingGroup | null, string[]]>([
     ['shoes', null, ['footLength']],
     ['ring', null, ['ringCircumference']],
     ['tops', null, []],

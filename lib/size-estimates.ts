@@ -7,8 +7,9 @@ import {
   type SizingGroup,
 } from '@/constants/sizes';
 import { getSizeKeys } from '@/lib/fields';
-import { getLabelGroup, listCharts } from '@/lib/size-charts';
+import { listCharts } from '@/lib/size-charts';
 import type { LengthsMm } from '@/lib/size-charts/chart-types';
+import { getStoredSizingGroup } from '@/lib/size-scale';
 
 export type SizeEstimate = {
   category: SizeCategory;
@@ -57,7 +58,7 @@ function estimateSize(
   for (const chart of listCharts(category, sizingGroup)) {
     const match = chart.system === system ? chart.lookup.findSize(lengthsMm) : null;
     if (match) {
-      const labelGroup = getLabelGroup(scale, chart.sizingGroup);
+      const labelGroup = getStoredSizingGroup(scale, chart.sizingGroup);
       return { category, system, ...match, sizingGroup: labelGroup, chart: chart.id };
     }
   }

@@ -17,3 +17,9 @@ export function getStoredSizingGroup(
   if (scale === 'byGroup') return sizingGroup;
   return scale === 'byAge' && sizingGroup === 'child' ? sizingGroup : null;
 }
+
+export function isRegionalSystem(
+  system: SizeSystem | null,
+): system is Exclude<SizeSystem, 'letter' | 'jeans'> {
+  return system !== null && system !== 'letter' && system !== 'jeans';
+}

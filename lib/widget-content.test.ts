@@ -1,8 +1,8 @@
 import { WIDGET_FIELD_KEYS } from '@/lib/fields';
 import type { MeasurementInput } from '@/lib/schemas/measurement';
 import { buildWidgetContent } from '@/lib/widget-content';
-import { buildCurrentMeasurements } from '@/tests/builders';
-import { createFormatContext } from '@/tests/test-context';
+import { buildCurrentMeasurements } from '@/tests/support/builders';
+import { createFormatContext } from '@/tests/support/test-context';
 
 const format = createFormatContext();
 

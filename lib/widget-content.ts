@@ -6,6 +6,7 @@ import { isWidgetFieldKey } from '@/lib/fields';
 import type { FormatContext } from '@/lib/format/format-context';
 import { getValueLabel } from '@/lib/format/labels';
 import { formatMeasurement } from '@/lib/format/measurements';
+import { EMPTY_VALUE } from '@/lib/format/text';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
 
 /** Widgets cannot translate or format, so `label` and `value` are final text. */
@@ -18,8 +19,6 @@ export type WidgetContent = {
 };
 
 export type WidgetRefusal = 'sensitive' | 'limitReached';
-
-export const EMPTY_WIDGET_VALUE = '—';
 
 const SHORT_LABEL_KEYS = [
   'shoulderWidth',
@@ -39,7 +38,7 @@ export function buildWidgetContent(
     const value =
       measurement && !measurement.sensitive
         ? formatMeasurement(measurement, format, 'short').text
-        : EMPTY_WIDGET_VALUE;
+        : EMPTY_VALUE;
     return { fieldKey, label: getWidgetLabel(fieldKey, format.t), value };
   });
   return { rows, emptyHint: format.t('settings.widget.emptyHint') };

@@ -6,7 +6,7 @@ import { THEMES, type Theme } from '@/constants/theme';
 const ThemeContext = createContext<Theme>(THEMES.light);
 
 type ThemeProviderProps = PropsWithChildren<{
-  /** Overrides the phone's colour scheme, for content that is exported as an image. */
+  /** Overrides the phone's colour scheme. */
   scheme?: keyof typeof THEMES;
 }>;
 

@@ -1,7 +1,7 @@
 import type { Entitlement } from '@/services/app-services';
 import { listPlans, purchasePlan, refreshEntitlement, restorePurchases } from '@/services/billing';
 import { getCachedEntitlement, hasPremium } from '@/services/entitlements';
-import { createTestContext, grantPremium, type TestContext } from '@/tests/test-context';
+import { createTestContext, grantPremium, type TestContext } from '@/tests/support/test-context';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

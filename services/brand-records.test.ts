@@ -6,14 +6,14 @@ import {
   saveBrandRecord,
 } from '@/services/brand-records';
 import { countBrands, listBrandAdvice, suggestBrands } from '@/services/brands';
-import { buildBrandRecord, SELF } from '@/tests/builders';
-import { seedBrandRecord } from '@/tests/seed';
+import { buildBrandRecord, SELF } from '@/tests/support/builders';
+import { seedBrandRecord } from '@/tests/support/seed';
 import {
   createTestContext,
   failStatements,
   grantPremium,
   type TestContext,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 const SHOES = { ...SELF, itemTypes: ['shoes'] } as const;
 

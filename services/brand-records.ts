@@ -9,6 +9,7 @@ import {
   type BrandRecordInput,
 } from '@/lib/schemas/brand-record';
 import { buildSearchText, getNameKey } from '@/lib/search-text';
+import { parsePhotoNames } from '@/services/database/json-columns';
 import { FIRST_PAGE_CURSOR, PAGE_QUERY_LIMIT, toPage, type Page } from '@/services/database/pages';
 import type { Database, Tables } from '@/services/database/tables';
 import {
@@ -17,7 +18,6 @@ import {
   insertWithinLimit,
   type PhotoRecordContext,
 } from '@/services/photo-records';
-import { parsePhotoNames } from '@/services/photos';
 import type { RecordTarget } from '@/services/service-context';
 
 export type BrandRecordFilter = {

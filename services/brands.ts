@@ -1,6 +1,8 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
+import { MAX_SUGGESTION_COUNT } from '@/constants/limits';
 import { ITEM_TYPES } from '@/constants/records';
+import { BRAND_SIZE_ITEM_TYPES, MAX_BRAND_SIZE_COUNT } from '@/constants/share-templates';
 import { getBrandAdvice, type BrandAdvice } from '@/lib/brand-advice';
 import { getNameKey } from '@/lib/search-text';
 import { toBrandRecord, type BrandRecordFilter } from '@/services/brand-records';
@@ -8,7 +10,8 @@ import { selectBrandKeys, selectLatestBrandColumn } from '@/services/database/br
 import { PAGE_QUERY_LIMIT, toPage, type Page } from '@/services/database/pages';
 import type { Database } from '@/services/database/tables';
 
-const MAX_SUGGESTION_COUNT = 6;
+/** Grouping only the newest records keeps the cost the same however many there are. */
+const RECENT_RECORD_COUNT = 200;
 
 /** Records with the same brandKey, which is the id, are one brand. */
 export type Brand = { id: string; name: string };
@@ -79,6 +82,30 @@ export async function listBrandAdvice(
     const rowWithCut = latestRowsWithCut.find((candidate) => candidate.itemType === itemType);
     return row ? getBrandAdvice(toBrandRecord(row), rowWithCut?.cutTendency ?? null) : [];
   });
+}
+
+/** One advice for each pair of brand and item type, most recently bought first, without the cut. */
+export async function listRecentBrandAdvice(
+  db: Database,
+  profileId: string,
+): Promise<BrandAdvice[]> {
+  const recentRecords = db
+    .selectFrom('brandRecords')
+    .selectAll()
+    .where('profileId', '=', profileId)
+    .where('itemType', 'in', BRAND_SIZE_ITEM_TYPES)
+    .orderBy('sortKey', 'desc')
+    .limit(RECENT_RECORD_COUNT);
+  // With one max(), SQLite takes the other columns from the row that has the maximum.
+  const rows = await db
+    .selectFrom(recentRecords.as('recentRecords'))
+    .selectAll()
+    .select(sql<string>`max(sortKey)`.as('latestSortKey'))
+    .groupBy(['brandKey', 'itemType'])
+    .orderBy('latestSortKey', 'desc')
+    .limit(MAX_BRAND_SIZE_COUNT)
+    .execute();
+  return rows.map(({ latestSortKey, ...row }) => getBrandAdvice(toBrandRecord(row), null));
 }
 
 function hasRecordOfTypes({ profileId, itemTypes }: BrandRecordFilter): RawBuilder<SqlBool> {

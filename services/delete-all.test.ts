@@ -8,9 +8,10 @@ import { deleteAllData, type DeletionStep } from '@/services/delete-all';
 import { saveDetail, saveDocument, savePreference } from '@/services/profile-entries';
 import { createProfile, listProfiles, setSizingGroup } from '@/services/profiles';
 import { getSettings, updateSettings } from '@/services/settings';
-import { SELF } from '@/tests/builders';
-import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/seed';
-import { failStatements, grantPremium, type TestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
+import { failStatements, grantPremium, type TestContext } from '@/tests/support/test-context';
 
 const SECRET = 'Zanzibar';
 const EMPTY_WIDGET = { rows: [], emptyHint: 'Choose sizes' };
@@ -20,7 +21,7 @@ let sqlite: SqlJsDatabase;
 let context: TestContext;
 
 beforeEach(async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
+  silenceErrorLog();
   sqlite = new (await initSqlJs()).Database();
   const connection = createFakeConnection(sqlite);
   context = { ...createFakeServices(connection), connection, db: await openDatabase(connection) };

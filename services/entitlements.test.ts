@@ -5,14 +5,15 @@ import { savePreference } from '@/services/profile-entries';
 import { getProfileValues } from '@/services/profile-values';
 import { createProfile } from '@/services/profiles';
 import { deleteStyleRecord, saveStyleRecord } from '@/services/style-records';
-import { buildBrandRecord, buildStyleRecord, SELF } from '@/tests/builders';
-import { seedBrandRecord, seedStyleRecord } from '@/tests/seed';
+import { buildBrandRecord, buildStyleRecord, SELF } from '@/tests/support/builders';
+import { seedBrandRecord, seedStyleRecord } from '@/tests/support/seed';
 import {
+  createLapsedContext,
   createTestContext,
   expirePremium,
   grantPremium,
   type TestContext,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 describe.each([
   {
@@ -33,32 +34,32 @@ describe.each([
   },
 ] as const)('$table', ({ table, seedRecord, seedOtherKind, updateRecord, deleteRecord }) => {
   /** A lapsed subscription whose records all belong to a second profile. */
-  async function createLapsedContext(recordCount: number) {
-    const context = await createTestContext();
-    await grantPremium(context);
-    const profileId = await createProfile(context.db, { kind: 'friend', displayName: 'Sam' });
-    let recordId = '';
-    for (let index = 0; index < recordCount; index += 1) {
-      recordId = await seedRecord(context, {}, profileId);
-    }
-    await expirePremium(context);
-    return { context, recordId };
+  async function createLapsedRecords(recordCount: number) {
+    const lapsed = await createLapsedContext(async (context) => {
+      const profileId = await createProfile(context.db, { kind: 'friend', displayName: 'Sam' });
+      let recordId = '';
+      for (let index = 0; index < recordCount; index += 1) {
+        recordId = await seedRecord(context, {}, profileId);
+      }
+      return recordId;
+    });
+    return { context: lapsed.context, recordId: lapsed.seeded };
   }
 
   test('the limit counts the records of every profile', async () => {
-    const { context } = await createLapsedContext(FREE_RECORD_LIMIT);
+    const { context } = await createLapsedRecords(FREE_RECORD_LIMIT);
 
     await expect(seedRecord(context)).rejects.toMatchObject({ feature: table });
   });
 
   test('the limit leaves the other kind of record alone', async () => {
-    const { context } = await createLapsedContext(FREE_RECORD_LIMIT);
+    const { context } = await createLapsedRecords(FREE_RECORD_LIMIT);
 
     await expect(seedOtherKind(context)).resolves.toEqual(expect.any(String));
   });
 
   test('only one of two concurrent saves takes the last free record', async () => {
-    const { context } = await createLapsedContext(FREE_RECORD_LIMIT - 1);
+    const { context } = await createLapsedRecords(FREE_RECORD_LIMIT - 1);
 
     const results = await Promise.allSettled([seedRecord(context), seedRecord(context)]);
 
@@ -67,13 +68,13 @@ describe.each([
   });
 
   test('a record above the limit stays editable after a lapse', async () => {
-    const { context, recordId } = await createLapsedContext(14);
+    const { context, recordId } = await createLapsedRecords(14);
 
     await expect(updateRecord(context, recordId)).resolves.toBe(recordId);
   });
 
   test('deleting a record at the limit allows a new one', async () => {
-    const { context, recordId } = await createLapsedContext(FREE_RECORD_LIMIT);
+    const { context, recordId } = await createLapsedRecords(FREE_RECORD_LIMIT);
 
     await deleteRecord(context, recordId);
 

@@ -1,10 +1,15 @@
 import type { EditorDraftInput } from '@/lib/editor-draft';
 import { findEditorDraft, saveEditorDraft } from '@/services/editor-drafts';
 import { runLaunchRecovery } from '@/services/launch-recovery';
-import { SELF } from '@/tests/builders';
-import { seedBrandRecord, seedStyleRecord } from '@/tests/seed';
-import { getStoredPhotoNames, seedPhoto } from '@/tests/seed-photos';
-import { createTestContext, failStatements, type TestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import {
+  getStoredPhotoNames,
+  seedBrandRecord,
+  seedPhoto,
+  seedStyleRecord,
+} from '@/tests/support/seed';
+import { createTestContext, failStatements, type TestContext } from '@/tests/support/test-context';
 
 const onDraftRecovered = jest.fn();
 let context: TestContext;
@@ -20,11 +25,11 @@ function seedDraft(overrides: Partial<EditorDraftInput> = {}) {
 
 beforeEach(async () => {
   context = await createTestContext();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceErrorLog();
 });
 
 describe('file deletion', () => {
-  it('deletes only the photos that no record or draft refers to', async () => {
+  test('deletes only the photos that no record or draft refers to', async () => {
     const brandPhotoName = await seedPhoto(context);
     const stylePhotoName = await seedPhoto(context);
     const draftPhotoName = await seedPhoto(context);
@@ -38,7 +43,7 @@ describe('file deletion', () => {
     expect(getStoredPhotoNames(context)).toEqual([brandPhotoName, stylePhotoName, draftPhotoName]);
   });
 
-  it('keeps a photo that is written while it runs', async () => {
+  test('keeps a photo that is written while it runs', async () => {
     const recovery = runLaunchRecovery(context, onDraftRecovered);
     const photoName = await seedPhoto(context);
 
@@ -47,7 +52,7 @@ describe('file deletion', () => {
     expect(getStoredPhotoNames(context)).toEqual([photoName]);
   });
 
-  it('deletes temporary files', async () => {
+  test('deletes temporary files', async () => {
     context.files.createExportFile('backup.txt');
 
     await runLaunchRecovery(context, onDraftRecovered);
@@ -55,7 +60,7 @@ describe('file deletion', () => {
     expect(context.files.exportFiles.size).toBe(0);
   });
 
-  it('recovers the pending pick before it deletes temporary files', async () => {
+  test('recovers the pending pick before it deletes temporary files', async () => {
     await seedDraft();
     context.photoPicker.pendingPhotoCount = 1;
     let photoCountAtDeletion = 0;
@@ -68,7 +73,7 @@ describe('file deletion', () => {
     expect(photoCountAtDeletion).toBe(1);
   });
 
-  it.each([
+  test.each([
     ['the records', () => failStatements(context, /json_each/)],
     [
       'the draft',
@@ -85,13 +90,13 @@ describe('file deletion', () => {
 });
 
 describe('draft recovery', () => {
-  it('reports nothing without a draft', async () => {
+  test('reports nothing without a draft', async () => {
     await runLaunchRecovery(context, onDraftRecovered);
 
     expect(onDraftRecovered).not.toHaveBeenCalled();
   });
 
-  it('appends the pending photos to the stored draft', async () => {
+  test('appends the pending photos to the stored draft', async () => {
     await seedDraft({ values: { shop: ' ', photoNames: [await seedPhoto(context)] } });
     context.photoPicker.pendingPhotoCount = 2;
 
@@ -102,7 +107,7 @@ describe('draft recovery', () => {
     expect(draft?.values.photoNames).toHaveLength(3);
   });
 
-  it('reports the draft when the pending pick failed', async () => {
+  test('reports the draft when the pending pick failed', async () => {
     await seedDraft();
     jest.spyOn(context.photoPicker, 'recoverPendingPhotos').mockRejectedValue(new Error());
 
@@ -111,7 +116,7 @@ describe('draft recovery', () => {
     expect(onDraftRecovered).toHaveBeenCalledWith(expect.objectContaining({ hasPickFailed: true }));
   });
 
-  it('deletes the draft of a record that no longer exists', async () => {
+  test('deletes the draft of a record that no longer exists', async () => {
     await seedDraft({ params: { ...SELF, recordId: 'deleted-id' } });
 
     await runLaunchRecovery(context, onDraftRecovered);
@@ -120,7 +125,7 @@ describe('draft recovery', () => {
     expect(await findEditorDraft(context.keyValueStore)).toBeNull();
   });
 
-  it('fails only one launch on a malformed draft', async () => {
+  test('fails only one launch on a malformed draft', async () => {
     await context.keyValueStore.setItem('editorDraft', '{"routeName":');
 
     await expect(runLaunchRecovery(context, onDraftRecovered)).rejects.toThrow();

@@ -7,9 +7,9 @@ import {
   removeMeasurementFields,
   saveMeasurements,
 } from '@/services/measurements';
-import { buildMeasurement, SELF } from '@/tests/builders';
-import { seedMeasurement } from '@/tests/seed';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+import { buildMeasurement, SELF } from '@/tests/support/builders';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 let context: TestContext;
 

@@ -79,7 +79,7 @@ export async function writeMeasurements(
   const current = await getCurrentMeasurements(transaction, profileId, fieldKeys);
 
   for (const fields of measurements) {
-    if (!repeatsValue(fields, current[fields.fieldKey])) {
+    if (!isValueUnchanged(fields, current[fields.fieldKey])) {
       await replaceMeasurement(transaction, profileId, fields);
     }
     await markFieldSensitive(transaction, profileId, fields);
@@ -137,7 +137,7 @@ export async function removeMeasurementFields(
     .execute();
 }
 
-function repeatsValue(fields: MeasurementFields, current: Measurement | undefined): boolean {
+function isValueUnchanged(fields: MeasurementFields, current: Measurement | undefined): boolean {
   return (
     current?.value === fields.value &&
     current.unit === fields.unit &&
@@ -147,7 +147,7 @@ function repeatsValue(fields: MeasurementFields, current: Measurement | undefine
 }
 
 /** The unique key on (profileId, fieldKey, measuredAt) makes this replace that day's row. */
-async function replaceMeasurement(
+export async function replaceMeasurement(
   db: Database,
   profileId: string,
   fields: MeasurementFields,

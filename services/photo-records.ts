@@ -1,6 +1,7 @@
+import { parsePhotoNames } from '@/services/database/json-columns';
 import type { Database } from '@/services/database/tables';
 import { assertRecordAllowed, type LimitedTable } from '@/services/entitlements';
-import { deletePhotos, parsePhotoNames } from '@/services/photos';
+import { deletePhotos } from '@/services/photos';
 import type { ServiceContext } from '@/services/service-context';
 
 // The writes that brand records and styling records share: both are limited and hold photos.

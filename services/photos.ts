@@ -1,13 +1,8 @@
 import { sql } from 'kysely';
 
-import { photoNamesSchema } from '@/lib/schemas/primitives';
 import type { PhotoStore } from '@/services/app-services';
 import { logError } from '@/services/logging';
 import type { ServiceContext } from '@/services/service-context';
-
-export function parsePhotoNames(json: string): string[] {
-  return photoNamesSchema.parse(JSON.parse(json));
-}
 
 /**
  * Call it after the rows that referred to the photos are committed. A file that cannot be

@@ -7,9 +7,9 @@ import {
   removePrescriptions,
 } from '@/services/prescriptions';
 import { getProfileValues } from '@/services/profile-values';
-import { SELF } from '@/tests/builders';
-import { buildPrescription, seedPrescription } from '@/tests/prescriptions';
-import { createTestContext, failStatements, type TestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import { buildPrescription, seedPrescription } from '@/tests/support/prescription-fixtures';
+import { createTestContext, failStatements, type TestContext } from '@/tests/support/test-context';
 
 const GLASSES = { ...SELF, lensType: 'glasses' } as const;
 const EARLIER = { measuredAt: '2025-03-01' };

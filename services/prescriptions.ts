@@ -1,5 +1,6 @@
+import { PAGE_SIZE } from '@/constants/limits';
+import type { LensType } from '@/constants/records';
 import type { CalendarDate } from '@/lib/calendar-date';
-import type { LensType } from '@/lib/optical';
 import {
   findCurrentPrescription,
   getPrescriptionKeys,
@@ -7,16 +8,15 @@ import {
   hasSameValues,
   type Prescription,
 } from '@/lib/prescription';
-import { PAGE_SIZE } from '@/constants/limits';
+import { measurementSchema } from '@/lib/schemas/measurement';
 import { FIRST_PAGE_CURSOR, PAGE_QUERY_LIMIT, type Page } from '@/services/database/pages';
 import type { Database } from '@/services/database/tables';
 import { DuplicateDateError } from '@/services/errors';
 import { toMeasurement } from '@/services/measurement-rows';
 import {
-  confirmMeasurement,
   getCurrentMeasurements,
   removeMeasurementFields,
-  writeMeasurements,
+  replaceMeasurement,
 } from '@/services/measurements';
 
 export type LensTarget = { profileId: string; lensType: LensType };
@@ -123,17 +123,11 @@ export function removePrescriptions(
 async function writePrescription(
   transaction: Database,
   profileId: string,
-  { measurements, measuredAt }: Prescription,
+  { measurements }: Prescription,
 ): Promise<void> {
-  await writeMeasurements(transaction, profileId, measurements);
-
-  // writeMeasurements skips an unchanged value, which would then read as blank on this date.
-  const fieldKeys = measurements.map(({ fieldKey }) => fieldKey);
-  const latest = await getCurrentMeasurements(transaction, profileId, fieldKeys);
-  for (const measurement of Object.values(latest)) {
-    if (measurement.measuredAt < measuredAt) {
-      await confirmMeasurement(transaction, measurement, measuredAt);
-    }
+  // An unchanged value is written too, since a field without a row reads as blank on this date.
+  for (const input of measurements) {
+    await replaceMeasurement(transaction, profileId, measurementSchema.parse(input));
   }
 }
 

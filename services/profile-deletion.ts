@@ -2,10 +2,11 @@ import { sql } from 'kysely';
 
 import { SELF_PROFILE_ID } from '@/constants/records';
 import type { ProfileContentCounts } from '@/lib/profiles';
+import { parsePhotoNames } from '@/services/database/json-columns';
 import type { Database } from '@/services/database/tables';
 import type { LimitedTable } from '@/services/entitlements';
 import { logError } from '@/services/logging';
-import { deletePhotos, parsePhotoNames } from '@/services/photos';
+import { deletePhotos } from '@/services/photos';
 import type { EntryTable } from '@/services/profile-entries';
 import type { ServiceContext } from '@/services/service-context';
 import { getSettings, updateSettings } from '@/services/settings';
@@ -36,7 +37,7 @@ export async function countProfileContents(
   };
 }
 
-/** The profile's rows go by cascade. If it is the active profile, the self profile takes over. */
+/** Deletes the rows by cascade, and resets activeProfileId if it equals profileId. */
 export async function deleteProfile(
   { db, keyValueStore, photoStore }: Pick<ServiceContext, 'db' | 'keyValueStore' | 'photoStore'>,
   profileId: string,
@@ -47,8 +48,8 @@ export async function deleteProfile(
   const { activeProfileId } = await getSettings(keyValueStore);
   const photoNames = await db.transaction().execute(async (transaction) => {
     const names = [
-      ...(await listPhotoNames(transaction, 'brandRecords', profileId)),
-      ...(await listPhotoNames(transaction, 'styleRecords', profileId)),
+      ...(await listProfilePhotoNames(transaction, 'brandRecords', profileId)),
+      ...(await listProfilePhotoNames(transaction, 'styleRecords', profileId)),
     ];
     await transaction.deleteFrom('profiles').where('id', '=', profileId).execute();
     return names;
@@ -61,7 +62,7 @@ export async function deleteProfile(
   );
 }
 
-async function listPhotoNames(
+async function listProfilePhotoNames(
   db: Database,
   table: LimitedTable,
   profileId: string,

@@ -9,21 +9,16 @@ import {
   updateProfile,
 } from '@/services/profiles';
 import { getSettings, updateSettings } from '@/services/settings';
-import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/seed';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
 import {
+  createPremiumContext,
   createTestContext,
   expirePremium,
   failStatements,
-  grantPremium,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 const FRIEND = { kind: 'friend', displayName: 'Sam' } as const;
-
-async function createPremiumContext() {
-  const context = await createTestContext();
-  await grantPremium(context);
-  return context;
-}
 
 /** A friend with two photos, beside one photo of the self profile. */
 async function createContextWithFriend() {
@@ -67,7 +62,7 @@ describe('creating', () => {
   test('resolves when the profile is stored but cannot be made active', async () => {
     const context = await createPremiumContext();
     jest.spyOn(context.keyValueStore, 'setItem').mockRejectedValue(new Error('Injected failure'));
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    silenceErrorLog();
 
     await createActiveProfile(context, FRIEND);
 

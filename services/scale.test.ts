@@ -1,15 +1,23 @@
 import { PAGE_SIZE } from '@/constants/limits';
+import type { Scenario } from '@/lib/scenarios';
 import { createTermFilterBuilder, parseSearchTerms } from '@/lib/search/query';
 import { listBrandRecords } from '@/services/brand-records';
 import { countBrands, listBrands } from '@/services/brands';
 import type { Database } from '@/services/database/tables';
+import { getProfileValues } from '@/services/profile-values';
+import { getScenarioActivity } from '@/services/scenario-activity';
+import { listScenarios } from '@/services/scenarios';
 import { searchRecords } from '@/services/search';
 import { listStyleRecords } from '@/services/style-records';
 import { listTimelineEntries } from '@/services/timeline';
-import { buildProfile, SELF } from '@/tests/builders';
-import { seedHistory } from '@/tests/seed-history';
-import { createFormatContext, createTestContext, type TestContext } from '@/tests/test-context';
-import { traceStatements } from '@/tests/trace-statements';
+import { buildProfile, SELF } from '@/tests/support/builders';
+import { seedHistory } from '@/tests/support/seed-history';
+import {
+  createFormatContext,
+  createTestContext,
+  type TestContext,
+} from '@/tests/support/test-context';
+import { traceStatements } from '@/tests/support/trace-statements';
 
 type Read = (db: Database) => Promise<unknown>;
 
@@ -51,8 +59,10 @@ const READS: [string, number, Read][] = [
   ],
   ['the brand list', 1, (db) => listBrands(db, CLOTHES)],
   ['the brand count', 1, (db) => countBrands(db, CLOTHES)],
+  ['the activity of the scenarios', 1, (db) => getScenarioActivity(db, SELF.profileId, scenarios)],
 ];
 
+let scenarios: Scenario[];
 let smallContext: TestContext;
 let largeContext: TestContext;
 
@@ -61,6 +71,7 @@ beforeAll(async () => {
   largeContext = await createTestContext();
   await seedHistory(smallContext.db, 200);
   await seedHistory(largeContext.db, 20_000);
+  scenarios = await listScenarios(smallContext.db);
 });
 
 function traceRead(context: TestContext, read: Read) {
@@ -93,6 +104,15 @@ describe.each(READS)('%s with 20,000 records', (_name, maxPageCount, read) => {
     const recordPlans = plans.filter((plan) => !plan.includes(BRAND_KEY_STEP));
     expect(recordPlans.join('\n')).not.toContain('TEMP B-TREE');
   });
+});
+
+test('getProfileValues runs as many statements with 20,000 records as with 200', async () => {
+  const read: Read = (db) => getProfileValues(db, SELF.profileId);
+
+  const small = await traceRead(smallContext, read);
+  const large = await traceRead(largeContext, read);
+
+  expect(large.plans).toHaveLength(small.plans.length);
 });
 
 test('the timeline never walks the measurements that follow a prescription', async () => {

@@ -7,24 +7,22 @@ import {
   saveScenarioLayout,
 } from '@/services/scenarios';
 import {
+  createLapsedContext,
   createTestContext,
-  expirePremium,
   failStatements,
-  grantPremium,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 const SKI_TRIP: CustomScenarioInput = { title: 'Ski trip', icon: 'ski', fieldKeys: ['height'] };
 
-async function createLapsedContext() {
-  const context = await createTestContext();
-  await grantPremium(context);
-  const scenarioId = await saveCustomScenario(context.db, undefined, SKI_TRIP);
-  await expirePremium(context);
-  return { db: context.db, scenarioId };
+async function createLapsedScenario() {
+  const { context, seeded } = await createLapsedContext(({ db }) =>
+    saveCustomScenario(db, undefined, SKI_TRIP),
+  );
+  return { db: context.db, scenarioId: seeded };
 }
 
 test('a layout orders and hides custom and built-in scenarios alike', async () => {
-  const { db, scenarioId } = await createLapsedContext();
+  const { db, scenarioId } = await createLapsedScenario();
   const layout = [
     { id: scenarioId, hidden: true },
     { id: 'travel', hidden: false },
@@ -46,7 +44,7 @@ test('a failed layout write keeps the previous layout', async () => {
 });
 
 test('a scenario that shows nothing is refused', async () => {
-  const { db, scenarioId } = await createLapsedContext();
+  const { db, scenarioId } = await createLapsedScenario();
 
   await expect(
     saveCustomScenario(db, scenarioId, { ...SKI_TRIP, fieldKeys: [] }),
@@ -55,7 +53,7 @@ test('a scenario that shows nothing is refused', async () => {
 
 describe('after a lapse', () => {
   test('a new scenario is refused', async () => {
-    const { db } = await createLapsedContext();
+    const { db } = await createLapsedScenario();
 
     await expect(saveCustomScenario(db, undefined, SKI_TRIP)).rejects.toMatchObject({
       feature: 'customScenarios',
@@ -63,7 +61,7 @@ describe('after a lapse', () => {
   });
 
   test('a scenario can be edited', async () => {
-    const { db, scenarioId } = await createLapsedContext();
+    const { db, scenarioId } = await createLapsedScenario();
 
     await saveCustomScenario(db, scenarioId, { ...SKI_TRIP, recordTypes: ['shoes'] });
 
@@ -71,7 +69,7 @@ describe('after a lapse', () => {
   });
 
   test('a scenario can be deleted', async () => {
-    const { db, scenarioId } = await createLapsedContext();
+    const { db, scenarioId } = await createLapsedScenario();
 
     await deleteCustomScenario(db, scenarioId);
 

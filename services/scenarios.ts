@@ -1,10 +1,6 @@
 import { arrangeScenarios, type Scenario, type ScenarioLayoutEntry } from '@/lib/scenarios';
-import {
-  customScenarioSchema,
-  fieldKeysSchema,
-  recordTypesSchema,
-  type CustomScenarioInput,
-} from '@/lib/schemas/scenario';
+import { customScenarioSchema, type CustomScenarioInput } from '@/lib/schemas/scenario';
+import { parseFieldKeys, parseRecordTypes } from '@/services/database/json-columns';
 import type { Database } from '@/services/database/tables';
 import { assertPremium } from '@/services/entitlements';
 
@@ -19,8 +15,8 @@ export async function listScenarios(db: Database): Promise<Scenario[]> {
       id,
       title,
       icon,
-      fieldKeys: fieldKeysSchema.parse(JSON.parse(fieldKeys)),
-      recordTypes: recordTypesSchema.parse(JSON.parse(recordTypes)),
+      fieldKeys: parseFieldKeys(fieldKeys),
+      recordTypes: parseRecordTypes(recordTypes),
     })),
     layoutRows.map(({ id, hidden }) => ({ id, hidden: Boolean(hidden) })),
   );

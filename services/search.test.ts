@@ -7,15 +7,15 @@ import { saveDetail, saveDocument, savePreference } from '@/services/profile-ent
 import { getProfileValues } from '@/services/profile-values';
 import { createProfile } from '@/services/profiles';
 import { searchRecords } from '@/services/search';
-import { SELF } from '@/tests/builders';
-import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/seed';
-import { seedHistory } from '@/tests/seed-history';
+import { SELF } from '@/tests/support/builders';
+import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
+import { seedHistory } from '@/tests/support/seed-history';
 import {
   createFormatContext,
   createTestContext,
   grantPremium,
   type TestContext,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 type SearchOptions = { limits?: GroupLimits; profileKind?: ProfileKind };
 

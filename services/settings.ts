@@ -7,7 +7,7 @@ const SETTING_NAMES = getKeys(settingsSchema.shape);
 export async function getSettings(store: KeyValueStore): Promise<Settings> {
   const entries = await Promise.all(
     SETTING_NAMES.map(async (name): Promise<[string, unknown]> => {
-      const json = await store.getItem(getStorageKey(name));
+      const json = await store.getItem(toSettingKey(name));
       return [name, json === null ? undefined : JSON.parse(json)];
     }),
   );
@@ -21,16 +21,16 @@ export async function updateSettings(
 ): Promise<void> {
   const settings = settingsSchema.parse(changes);
   for (const name of SETTING_NAMES.filter((name) => name in changes)) {
-    await store.setItem(getStorageKey(name), JSON.stringify(settings[name]));
+    await store.setItem(toSettingKey(name), JSON.stringify(settings[name]));
   }
 }
 
 /** Restores the default of every setting but the lock and the background mask. */
 export async function resetNonPrivacySettings(store: KeyValueStore): Promise<void> {
   const names = SETTING_NAMES.filter((name) => name !== 'lockEnabled' && name !== 'maskEnabled');
-  for (const name of names) await store.removeItem(getStorageKey(name));
+  for (const name of names) await store.removeItem(toSettingKey(name));
 }
 
-function getStorageKey(name: keyof Settings): string {
+function toSettingKey(name: keyof Settings): string {
   return `settings.${name}`;
 }

@@ -2,9 +2,9 @@ import { STYLE_CATEGORIES } from '@/constants/records';
 import { MAX_BRAND_SIZE_COUNT } from '@/constants/share-templates';
 import { createProfile } from '@/services/profiles';
 import { getShareSources } from '@/services/share-sources';
-import { SELF } from '@/tests/builders';
-import { seedBrandRecord, seedStyleRecord } from '@/tests/seed';
-import { createTestContext, grantPremium, type TestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import { seedBrandRecord, seedStyleRecord } from '@/tests/support/seed';
+import { createTestContext, grantPremium, type TestContext } from '@/tests/support/test-context';
 
 async function listBrandSizes({ db }: TestContext) {
   const { brandAdvice } = await getShareSources(db, { ...SELF, categories: STYLE_CATEGORIES });

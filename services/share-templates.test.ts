@@ -6,7 +6,7 @@ import {
   listCustomTemplates,
   saveCustomTemplate,
 } from '@/services/share-templates';
-import { createTestContext, expirePremium, grantPremium } from '@/tests/test-context';
+import { createTestContext, expirePremium, grantPremium } from '@/tests/support/test-context';
 
 const SKI_HIRE: CustomTemplateInput = { name: 'Ski hire', fieldKeys: ['height', 'footLength'] };
 

@@ -1,11 +1,11 @@
 import type { Selectable } from 'kysely';
 
-import { fieldKeysSchema } from '@/lib/schemas/scenario';
 import {
   customTemplateSchema,
   type CustomTemplate,
   type CustomTemplateInput,
 } from '@/lib/schemas/share-template';
+import { parseFieldKeys } from '@/services/database/json-columns';
 import type { Database, Tables } from '@/services/database/tables';
 import { assertPremium } from '@/services/entitlements';
 
@@ -44,5 +44,5 @@ export async function deleteCustomTemplate(db: Database, templateId: string): Pr
 
 function toCustomTemplate(row: Selectable<Tables['customTemplates']>): CustomTemplate {
   const { id, name, fieldKeys } = row;
-  return { id, name, fieldKeys: fieldKeysSchema.parse(JSON.parse(fieldKeys)) };
+  return { id, name, fieldKeys: parseFieldKeys(fieldKeys) };
 }

@@ -8,15 +8,14 @@ import {
   listStyleRecords,
   saveStyleRecord,
 } from '@/services/style-records';
-import { buildStyleRecord, SELF } from '@/tests/builders';
-import { seedStyleRecord } from '@/tests/seed';
-import { getStoredPhotoNames, seedPhoto } from '@/tests/seed-photos';
+import { buildStyleRecord, SELF } from '@/tests/support/builders';
+import { getStoredPhotoNames, seedPhoto, seedStyleRecord } from '@/tests/support/seed';
 import {
   createTestContext,
   failStatements,
   grantPremium,
   type TestContext,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 const HAIR_FILTER = { ...SELF, categories: ['haircut', 'colour', 'perm'] } as const;
 
@@ -27,7 +26,7 @@ beforeEach(async () => {
 });
 
 describe('listStyleRecords', () => {
-  it('lists the requested categories, newest first', async () => {
+  test('lists the requested categories, newest first', async () => {
     await seedStyleRecord(context, { category: 'colour', date: '2026-12-05' });
     await seedStyleRecord(context, { category: 'nails', date: '2026-12-20' });
     await seedStyleRecord(context, { category: 'haircut', date: '2026-10-02' });
@@ -37,7 +36,7 @@ describe('listStyleRecords', () => {
     expect(items.map(({ category }) => category)).toEqual(['colour', 'haircut']);
   });
 
-  it('pages through records of one day without a gap or a duplicate', async () => {
+  test('pages through records of one day without a gap or a duplicate', async () => {
     await grantPremium(context);
     for (let index = 0; index <= PAGE_SIZE; index += 1) await seedStyleRecord(context);
 
@@ -49,7 +48,7 @@ describe('listStyleRecords', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
-  it('reads each category through its index, without sorting', async () => {
+  test('reads each category through its index, without sorting', async () => {
     const getAllAsync = jest.spyOn(context.connection, 'getAllAsync');
     await listStyleRecords(context.db, HAIR_FILTER);
     const [sql, parameters] = getAllAsync.mock.calls[0]!;
@@ -62,11 +61,11 @@ describe('listStyleRecords', () => {
 });
 
 describe('saveStyleRecord', () => {
-  it.each([0, 6, 2.5])('rejects satisfaction=%s', async (satisfaction) => {
+  test.each([0, 6, 2.5])('rejects satisfaction=%s', async (satisfaction) => {
     await expect(seedStyleRecord(context, { satisfaction })).rejects.toThrow();
   });
 
-  it('admits one of two concurrent records when one free record is left', async () => {
+  test('admits one of two concurrent records when one free record is left', async () => {
     for (let count = 1; count < FREE_RECORD_LIMIT; count += 1) await seedStyleRecord(context);
 
     const results = await Promise.allSettled([seedStyleRecord(context), seedStyleRecord(context)]);
@@ -77,7 +76,7 @@ describe('saveStyleRecord', () => {
     ]);
   });
 
-  it('deletes the file of a photo that the update removes', async () => {
+  test('deletes the file of a photo that the update removes', async () => {
     const [keptName, removedName] = [await seedPhoto(context), await seedPhoto(context)];
     const recordId = await seedStyleRecord(context, { photoNames: [keptName, removedName] });
 
@@ -90,7 +89,7 @@ describe('saveStyleRecord', () => {
     expect(getStoredPhotoNames(context)).toEqual([keptName]);
   });
 
-  it('keeps the file of a removed photo when the update fails', async () => {
+  test('keeps the file of a removed photo when the update fails', async () => {
     const photoNames = [await seedPhoto(context)];
     const recordId = await seedStyleRecord(context, { photoNames });
     failStatements(context, /^update/);
@@ -103,7 +102,7 @@ describe('saveStyleRecord', () => {
 });
 
 describe('deleteStyleRecord', () => {
-  it('deletes the row and its photo files', async () => {
+  test('deletes the row and its photo files', async () => {
     const recordId = await seedStyleRecord(context, { photoNames: [await seedPhoto(context)] });
 
     await deleteStyleRecord(context, recordId);
@@ -114,7 +113,7 @@ describe('deleteStyleRecord', () => {
 });
 
 describe('listStyleNames', () => {
-  it('lists the names of the category first, then by recency', async () => {
+  test('lists the names of the category first, then by recency', async () => {
     await seedStyleRecord(context, { category: 'nails', date: '2026-01-01', shop: 'Petal Bar' });
     await seedStyleRecord(context, { date: '2026-02-01', shop: 'Old Barber' });
     await seedStyleRecord(context, { date: '2026-03-01', shop: 'Studio Nine' });
@@ -125,7 +124,7 @@ describe('listStyleNames', () => {
     expect(names).toEqual(['Petal Bar', 'Studio Nine', 'Old Barber']);
   });
 
-  it('omits the names of another profile', async () => {
+  test('omits the names of another profile', async () => {
     await grantPremium(context);
     const profileId = await createProfile(context.db, { kind: 'partner', displayName: 'Sam' });
     await seedStyleRecord(context, { stylist: 'Jo' }, profileId);

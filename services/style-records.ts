@@ -8,6 +8,7 @@ import {
   type StyleRecordInput,
 } from '@/lib/schemas/style-record';
 import { buildSearchText } from '@/lib/search-text';
+import { parsePhotoNames } from '@/services/database/json-columns';
 import { FIRST_PAGE_CURSOR, PAGE_QUERY_LIMIT, toPage, type Page } from '@/services/database/pages';
 import type { Database, Tables } from '@/services/database/tables';
 import {
@@ -16,7 +17,6 @@ import {
   insertWithinLimit,
   type PhotoRecordContext,
 } from '@/services/photo-records';
-import { parsePhotoNames } from '@/services/photos';
 import type { RecordTarget } from '@/services/service-context';
 
 export type StyleRecordFilter = { profileId: string; categories: readonly StyleCategory[] };

@@ -1,7 +1,8 @@
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 
+import type { LensType } from '@/constants/records';
 import { isFieldApplicable, isOpticalKey, MEASUREMENT_KEYS } from '@/lib/fields';
-import { getLensType, type LensType } from '@/lib/optical';
+import { getLensType } from '@/lib/optical';
 import type { Measurement } from '@/lib/schemas/measurement';
 import type { Profile } from '@/lib/schemas/profile';
 import type { TimelineEntry } from '@/lib/timeline/entries';

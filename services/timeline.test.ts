@@ -5,15 +5,15 @@ import { summarizeTimelineEntry } from '@/lib/timeline/summaries';
 import { saveDocument } from '@/services/profile-entries';
 import { createProfile } from '@/services/profiles';
 import { listTimelineEntries } from '@/services/timeline';
-import { buildProfile, SELF } from '@/tests/builders';
-import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/seed';
-import { seedHistory } from '@/tests/seed-history';
+import { buildProfile, SELF } from '@/tests/support/builders';
+import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
+import { seedHistory } from '@/tests/support/seed-history';
 import {
   createFormatContext,
   createTestContext,
   grantPremium,
   type TestContext,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 const format = createFormatContext();
 let context: TestContext;

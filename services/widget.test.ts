@@ -1,8 +1,8 @@
 import type { MeasurementKey } from '@/constants/fields';
 import { getSettings, updateSettings } from '@/services/settings';
 import { setWidgetFieldSelected } from '@/services/widget';
-import { seedMeasurement } from '@/tests/seed';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 const FOUR_KEYS: MeasurementKey[] = ['height', 'chest', 'waist', 'hips'];
 

@@ -5,8 +5,8 @@ import type { RouteProps, StackParamList } from '@/app/routes';
 import { OptionalBrandFields } from '@/components/brand-records/optional-brand-fields';
 import { RequiredBrandFields } from '@/components/brand-records/required-brand-fields';
 import { RecordUsageCaption } from '@/components/form/record-usage-caption';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { ExpandableCard } from '@/components/ui/expandable-card';
 import {
   useBrandRecordSnapshot,
@@ -38,9 +38,9 @@ export function BrandRecordEditorScreen({
   const title = t(params.recordId === undefined ? 'brands.newRecord' : 'brands.editRecord');
 
   return (
-    <EditorLoader title={title} query={recordQuery}>
+    <ScreenLoader title={title} query={recordQuery}>
       {(record) => <BrandRecordEditor title={title} params={params} record={record} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 import { getCounterFontSize, type CounterItem } from '@/lib/counter-item';
 import { ESTIMATE_SIGN } from '@/lib/format/estimates';
+import { formatLabelledValue } from '@/lib/format/text';
 
 const KIND_COLORS = { estimate: 'violet', allergy: 'red' } as const;
 
@@ -56,7 +57,7 @@ function getDisplayText({ value, kind }: CounterItem): string {
 
 function getClipboardText({ label, value, kind }: CounterItem, t: TFunction): string {
   const text = kind === 'estimate' ? t('estimates.markedSize', { size: value }) : value;
-  return label === undefined ? text : t('formats.labelledValue', { label, value: text });
+  return label === undefined ? text : formatLabelledValue(label, text, t);
 }
 
 const styles = StyleSheet.create({

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
 import { CounterFrame } from '@/components/counter/counter-frame';
-import { EditorLoader } from '@/components/layout/editor-loader';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { PrescriptionGrid } from '@/components/prescriptions/prescription-grid';
 import { AppText } from '@/components/ui/app-text';
-import { useProfileValues } from '@/hooks/use-profiles';
+import { useProfileValues } from '@/hooks/use-profile-entries';
 import { formatPrescription, formatPrescriptionDate } from '@/lib/format/prescriptions';
 import { findCurrentPrescription } from '@/lib/prescription';
 import { useFormat } from '@/providers/format-provider';
@@ -18,7 +18,7 @@ export function PrescriptionCardScreen({ route }: RouteProps<'PrescriptionCard'>
   const title = format.t(`fields.lensTypes.${lensType}`);
 
   return (
-    <EditorLoader title={title} query={valuesQuery}>
+    <ScreenLoader title={title} query={valuesQuery}>
       {({ measurements }) => {
         const prescription = findCurrentPrescription(measurements, lensType);
         return (
@@ -37,7 +37,7 @@ export function PrescriptionCardScreen({ route }: RouteProps<'PrescriptionCard'>
           )
         );
       }}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

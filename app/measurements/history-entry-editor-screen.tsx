@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { MeasurementInputs } from '@/components/measurements/measurement-inputs';
 import { Notice } from '@/components/ui/notice';
 import { useMeasurementForm } from '@/hooks/use-measurement-form';
@@ -22,9 +22,9 @@ export function HistoryEntryEditorScreen({ route }: RouteProps<'HistoryEntryEdit
   const { t } = useFormat();
   const measurementQuery = useMeasurementSnapshot(route.params.measurementId);
   return (
-    <EditorLoader title={t('common.history')} query={measurementQuery}>
+    <ScreenLoader title={t('common.history')} query={measurementQuery}>
       {(measurement) => <HistoryEntryEditor measurement={measurement} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
 import { FormSensitiveSwitch } from '@/components/form/form-sensitive-switch';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { MeasurementHistory } from '@/components/measurements/measurement-history';
 import { MeasurementInputs } from '@/components/measurements/measurement-inputs';
 import { MeasuringGuide } from '@/components/measurements/measuring-guide';
@@ -11,9 +11,10 @@ import { RemeasureNotice } from '@/components/measurements/remeasure-notice';
 import { SIZE_FIELDS } from '@/constants/fields';
 import { useMeasurementForm } from '@/hooks/use-measurement-form';
 import { useRemoveMeasurementField, useSaveMeasurement } from '@/hooks/use-measurements';
-import { useProfile, useProfileValues } from '@/hooks/use-profiles';
+import { useProfileValues } from '@/hooks/use-profile-entries';
+import { useProfile } from '@/hooks/use-profiles';
 import { useUnitCheck } from '@/hooks/use-unit-check';
-import { getToday } from '@/lib/calendar-date';
+import { getNewEntryDate, getToday } from '@/lib/calendar-date';
 import { isSizeKey } from '@/lib/fields';
 import { getFieldLabel, getValueLabel } from '@/lib/format/labels';
 import { isDueForRemeasuring } from '@/lib/measurements';
@@ -28,9 +29,9 @@ export function MeasurementEditorScreen({
   const { t } = useFormat();
   const valuesQuery = useProfileValues(params.profileId);
   return (
-    <EditorLoader title={getValueLabel(params.fieldKey, t)} query={valuesQuery}>
+    <ScreenLoader title={getValueLabel(params.fieldKey, t)} query={valuesQuery}>
       {({ measurements }) => <MeasurementEditor {...params} measurements={measurements} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 
@@ -54,8 +55,7 @@ function MeasurementEditor({
       : undefined,
   );
 
-  // After a flight west, today can precede the current row, which a new value must still replace.
-  const measuredAt = current && current.measuredAt > today ? current.measuredAt : today;
+  const measuredAt = getNewEntryDate(current?.measuredAt, today);
   const form = useMeasurementForm(profile, fieldKey, current, measuredAt);
   const saveMeasurement = useUnitCheck(profile, current, useSaveMeasurement(profileId));
   const removeField = useRemoveMeasurementField({ profileId, fieldKey });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
+import { ConverterOptions } from '@/components/converter/converter-options';
 import { LabelConverter } from '@/components/converter/label-converter';
 import { FormField } from '@/components/form/form-field';
 import { QueryContent } from '@/components/layout/query-content';
@@ -8,11 +9,11 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { ChoiceChips } from '@/components/ui/choice-chips';
 import { Notice } from '@/components/ui/notice';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SIZE_FIELDS, type SizeKey } from '@/constants/fields';
-import { SIZING_GROUPS } from '@/constants/sizes';
-import { useProfile, useProfileValues } from '@/hooks/use-profiles';
-import { listConvertibleKeys } from '@/lib/size-converter';
+import type { SizeKey } from '@/constants/fields';
+import { useProfileValues } from '@/hooks/use-profile-entries';
+import { useProfile } from '@/hooks/use-profiles';
+import { listConvertibleKeys } from '@/lib/conversion-rows';
+import { getSystemLabel } from '@/lib/format/labels';
 import { selectDefaultSizeKey } from '@/lib/size-keys';
 import { useFormat } from '@/providers/format-provider';
 
@@ -33,25 +34,13 @@ export function SizeConverterScreen({ route }: RouteProps<'SizeConverter'>): Rea
       <QueryContent query={valuesQuery}>
         {({ measurements }) => (
           <ScrollContent>
-            {categories.length > 1 && (
-              <ChoiceChips
-                isScrollable
-                accessibilityLabel={t('converter.category')}
-                values={categories}
-                selectedValue={category}
-                getLabel={(value) => t(`sizes.categories.${value}`)}
-                onSelect={setCategory}
-              />
-            )}
-            {category !== 'ring' && category !== 'bra' && (
-              <SegmentedControl
-                accessibilityLabel={t('sizes.sizingGroup')}
-                values={SIZING_GROUPS}
-                selectedValue={sizingGroup}
-                getLabel={(group) => t(`sizes.groups.${group}`)}
-                onSelect={setSizingGroup}
-              />
-            )}
+            <ConverterOptions
+              categories={categories}
+              category={category}
+              sizingGroup={sizingGroup}
+              onSelectCategory={setCategory}
+              onSelectGroup={setSizingGroup}
+            />
             {sizeKey ? (
               <LabelConverter
                 sizeKey={sizeKey}
@@ -64,7 +53,7 @@ export function SizeConverterScreen({ route }: RouteProps<'SizeConverter'>): Rea
                     accessibilityLabel={t('converter.labelSystem')}
                     values={sizeKeys}
                     selectedValue={sizeKey}
-                    getLabel={(key) => t(`sizes.systems.${SIZE_FIELDS[key].system}`)}
+                    getLabel={(key) => getSystemLabel(key, t)}
                     onSelect={setSelectedKey}
                   />
                 </FormField>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { RouteProps } from '@/app/routes';
 import { FormCard } from '@/components/form/form-card';
 import { FormSensitiveSwitch } from '@/components/form/form-sensitive-switch';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { DetailInputs } from '@/components/profile-data/detail-inputs';
 import { Notice } from '@/components/ui/notice';
 import { DETAIL_FIELDS } from '@/constants/fields';
@@ -33,7 +33,7 @@ export function DetailEditorScreen({ route }: RouteProps<'DetailEditor'>): React
   const title = isRepeatable ? t('profileData.details.other') : getFieldLabel(detailKey, t);
 
   return (
-    <EditorLoader title={title} query={valuesQuery}>
+    <ScreenLoader title={title} query={valuesQuery}>
       {({ details }) => (
         <DetailEditor
           title={title}
@@ -44,7 +44,7 @@ export function DetailEditorScreen({ route }: RouteProps<'DetailEditor'>): React
           )}
         />
       )}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

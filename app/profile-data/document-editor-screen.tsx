@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { RouteProps } from '@/app/routes';
 import { DocumentInputs } from '@/components/documents/document-inputs';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { Notice } from '@/components/ui/notice';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import {
@@ -27,7 +27,7 @@ export function DocumentEditorScreen({ route }: RouteProps<'DocumentEditor'>): R
   const title = t(`profileData.documents.${recordId === undefined ? 'newTitle' : 'name'}`);
 
   return (
-    <EditorLoader title={title} query={valuesQuery}>
+    <ScreenLoader title={title} query={valuesQuery}>
       {({ documents }) => (
         <DocumentEditor
           title={title}
@@ -35,7 +35,7 @@ export function DocumentEditorScreen({ route }: RouteProps<'DocumentEditor'>): R
           stored={documents.find(({ id }) => id === recordId)}
         />
       )}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

@@ -6,7 +6,8 @@ import { QueryContent } from '@/components/layout/query-content';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { FieldSections } from '@/components/profile-data/field-sections';
-import { useActiveProfile, useProfileValues } from '@/hooks/use-profiles';
+import { useProfileValues } from '@/hooks/use-profile-entries';
+import { useActiveProfile } from '@/hooks/use-profiles';
 import { getCategoryFieldKeys } from '@/lib/field-categories';
 
 export function FieldCategoryScreen({ route }: RouteProps<'FieldCategory'>): ReactNode {

@@ -7,8 +7,8 @@ import { FormCard } from '@/components/form/form-card';
 import { FormChoiceField } from '@/components/form/form-choice-field';
 import { FormTextField } from '@/components/form/form-text-field';
 import { SuggestionChips } from '@/components/form/suggestion-chips';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { PREFERENCE_CATEGORIES } from '@/constants/records';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import {
@@ -18,7 +18,7 @@ import {
 } from '@/hooks/use-profile-entries';
 import { useProfile } from '@/hooks/use-profiles';
 import { getPreferenceFieldKey, isFieldApplicable } from '@/lib/fields';
-import { formatExcerpt } from '@/lib/format/details';
+import { truncateText } from '@/lib/format/text';
 import { suggestNames } from '@/lib/name-suggestions';
 import { preferenceSchema, type Preference } from '@/lib/schemas/preference';
 
@@ -42,14 +42,14 @@ export function PreferenceEditorScreen({
   const { t } = useTranslation();
   const valuesQuery = useProfileValuesSnapshot(params.profileId);
   return (
-    <EditorLoader title={t(`profileData.preferences.names.${params.category}`)} query={valuesQuery}>
+    <ScreenLoader title={t(`profileData.preferences.names.${params.category}`)} query={valuesQuery}>
       {({ preferences }) => (
         <PreferenceEditor
           params={params}
           stored={preferences.find(({ id }) => id === params.recordId)}
         />
       )}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 
@@ -90,7 +90,7 @@ function PreferenceEditor({ params, stored }: PreferenceEditorProps): ReactNode 
               ? 'profileData.preferences.deleteAllergyTitle'
               : 'profileData.preferences.deleteTitle',
           ),
-          message: t('profileData.deleteMessage', { name: formatExcerpt(stored.text) }),
+          message: t('profileData.deleteMessage', { name: truncateText(stored.text) }),
           onDelete: () => deletePreference(stored.id),
         }
       }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { PrescriptionInputs } from '@/components/prescriptions/prescription-inputs';
 import { Notice } from '@/components/ui/notice';
 import {
@@ -21,9 +21,9 @@ type CorrectionProps = { title: string; target: PrescriptionTarget };
 export function PrescriptionCorrectionEditor({ title, target }: CorrectionProps): ReactNode {
   const prescriptionQuery = usePrescriptionSnapshot(target);
   return (
-    <EditorLoader title={title} query={prescriptionQuery}>
+    <ScreenLoader title={title} query={prescriptionQuery}>
       {(stored) => <CorrectionForm title={title} target={target} stored={stored ?? undefined} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PrescriptionCorrectionEditor } from '@/app/profile-data/prescription-correction-editor';
 import type { RouteProps } from '@/app/routes';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { PrescriptionHistory } from '@/components/prescriptions/prescription-history';
 import { PrescriptionInputs } from '@/components/prescriptions/prescription-inputs';
 import { Notice } from '@/components/ui/notice';
@@ -13,8 +13,8 @@ import {
   useRemovePrescriptions,
   useSavePrescription,
 } from '@/hooks/use-prescriptions';
-import { useProfileValues } from '@/hooks/use-profiles';
-import { getToday, type CalendarDate } from '@/lib/calendar-date';
+import { useProfileValues } from '@/hooks/use-profile-entries';
+import { getNewEntryDate, getToday, type CalendarDate } from '@/lib/calendar-date';
 import { findCurrentPrescription, type Prescription } from '@/lib/prescription';
 import type { LensTarget } from '@/services/prescriptions';
 
@@ -38,7 +38,7 @@ export function PrescriptionEditorScreen({
     return <PrescriptionCorrectionEditor title={title} target={{ ...target, measuredAt }} />;
   }
   return (
-    <EditorLoader title={title} query={valuesQuery}>
+    <ScreenLoader title={title} query={valuesQuery}>
       {({ measurements }) => (
         <PrescriptionEditor
           title={title}
@@ -47,7 +47,7 @@ export function PrescriptionEditorScreen({
           onCorrect={openCorrection}
         />
       )}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 
@@ -68,8 +68,7 @@ function PrescriptionEditor({
   const { t } = useTranslation();
   // Fixed at mount, so that midnight does not reset the open form.
   const [today] = useState(getToday);
-  // After a flight west, today can precede the current prescription, which this one must replace.
-  const measuredAt = current && current.measuredAt > today ? current.measuredAt : today;
+  const measuredAt = getNewEntryDate(current?.measuredAt, today);
   const form = usePrescriptionForm(lensType, current, measuredAt);
   const savePrescription = useSavePrescription(profileId);
   const removePrescriptions = useRemovePrescriptions(target);

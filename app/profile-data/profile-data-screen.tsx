@@ -4,11 +4,12 @@ import type { RouteProps } from '@/app/routes';
 import { QueryContent } from '@/components/layout/query-content';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
+import { AddPrompt } from '@/components/values/add-prompt';
 import { FIELD_CATEGORY_APPEARANCES } from '@/constants/appearance';
-import { useActiveProfile, useProfileValues } from '@/hooks/use-profiles';
+import { useProfileValues } from '@/hooks/use-profile-entries';
+import { useActiveProfile } from '@/hooks/use-profiles';
 import { getCategoryFieldKeys, listFieldCategories, summarizeFields } from '@/lib/field-categories';
 import { useFormat } from '@/providers/format-provider';
 
@@ -17,11 +18,6 @@ export function ProfileDataScreen({ navigation }: RouteProps<'ProfileData'>): Re
   const { t } = format;
   const { id, kind } = useActiveProfile();
   const valuesQuery = useProfileValues(id);
-  const addPrompt = (
-    <AppText variant="label" color="accent">
-      {t('common.add')}
-    </AppText>
-  );
 
   return (
     <Screen title={t('home.allDetails')} profileId={id}>
@@ -42,7 +38,7 @@ export function ProfileDataScreen({ navigation }: RouteProps<'ProfileData'>): Re
                     title={t(`fields.categories.${category}`)}
                     caption={summary ?? t(`profileData.categoryHints.${category}`)}
                     numberOfLines={2}
-                    trailing={summary === null ? addPrompt : undefined}
+                    trailing={summary === null ? <AddPrompt /> : undefined}
                     onPress={() => navigation.navigate('FieldCategory', { category })}
                   />
                 );

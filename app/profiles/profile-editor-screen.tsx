@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RouteProps } from '@/app/routes';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { ProfileFormFields } from '@/components/profiles/profile-form-fields';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import {
@@ -31,9 +31,9 @@ export function ProfileEditorScreen({ route }: RouteProps<'ProfileEditor'>): Rea
   const title = t(profile ? 'profiles.editProfile' : 'profiles.newProfile');
 
   return (
-    <EditorLoader title={title} query={countsQuery}>
+    <ScreenLoader title={title} query={countsQuery}>
       {(counts) => <ProfileEditor title={title} profile={profile} counts={counts} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

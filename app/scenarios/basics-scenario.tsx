@@ -4,7 +4,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { CopyDetailsButton } from '@/components/profile-data/copy-details-button';
 import { FieldSections } from '@/components/profile-data/field-sections';
 import { ScenarioFrame, type ScenarioViewProps } from '@/components/scenarios/scenario-frame';
-import { useProfileValues } from '@/hooks/use-profiles';
+import { useProfileValues } from '@/hooks/use-profile-entries';
 import { selectDetailKeys, selectDetails } from '@/lib/profile-entries';
 import { getScenarioFieldKeys } from '@/lib/scenarios';
 

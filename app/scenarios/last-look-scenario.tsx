@@ -11,7 +11,7 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowGroup } from '@/components/ui/row-group';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
-import { useNewStyleRecord } from '@/hooks/use-new-style-record';
+import { useNewStyleRecord } from '@/hooks/use-new-record';
 import { useStyleRecords } from '@/hooks/use-style-records';
 import { getScenarioStyleCategories } from '@/lib/scenarios';
 

@@ -1,58 +1,24 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import type { RouteProps } from '@/app/routes';
-import { FormField } from '@/components/form/form-field';
 import { FormContent } from '@/components/layout/form-content';
 import { Screen } from '@/components/layout/screen';
+import { ConfirmWordField } from '@/components/settings/confirm-word-field';
 import { DeletionWarning } from '@/components/settings/deletion-warning';
 import { RemainingDataCard } from '@/components/settings/remaining-data-card';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { TextField } from '@/components/ui/text-field';
-import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { useAction } from '@/hooks/use-action';
 import { useDeleteAll } from '@/hooks/use-delete-all';
 import { matchesConfirmWord } from '@/lib/confirm-word';
 import { useAppData } from '@/providers/app-data-provider';
-import { useAuthorization } from '@/providers/authorization-provider';
-import { useToast } from '@/providers/toast-provider';
-import type { DeletionStep } from '@/services/delete-all';
 
-export function DeleteAllScreen({ navigation, route }: RouteProps<'DeleteAll'>): ReactNode {
+export function DeleteAllScreen(): ReactNode {
   const { t } = useTranslation();
   const { isPremium } = useAppData().subscription;
-  const { authorize } = useAuthorization();
-  const showToast = useToast();
-  const deleteAll = useDeleteAll();
   const [text, setText] = useState('');
-  const [isDeleting, setIsDeleting] = useState(false);
-  const [incompleteSteps, setIncompleteSteps] = useState<DeletionStep[]>([]);
+  const { isDeleting, incompleteSteps, confirmDeletion } = useDeleteAll();
   const isIncomplete = incompleteSteps.length > 0;
   const confirmWord = t('settings.deleteAll.confirmWord');
-  const confirmLabel = t('settings.deleteAll.confirmLabel', { word: confirmWord });
-
-  // A Tabs route without a key is mounted afresh, which drops the search text and refreshes
-  // the entitlement.
-  function showOutcome(steps: DeletionStep[]): void {
-    if (steps.length === 0) {
-      navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
-      showToast({ kind: 'success', text: t('settings.deleteAll.done') });
-    } else {
-      setIncompleteSteps(steps);
-      navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, route] });
-      showToast({ kind: 'error', text: t('settings.deleteAll.incompleteTitle') });
-    }
-  }
-
-  const confirmDeletion = useAction(async () => {
-    Keyboard.dismiss();
-    if (!(await authorize())) return;
-    setIsDeleting(true);
-    showOutcome(await deleteAll().finally(() => setIsDeleting(false)));
-  }, t('errors.deleteFailed'));
 
   return (
     <Screen title={t('settings.deleteAll.title')} isForm>
@@ -73,20 +39,12 @@ export function DeleteAllScreen({ navigation, route }: RouteProps<'DeleteAll'>):
         ) : (
           <>
             <DeletionWarning />
-            <Card>
-              <FormField label={confirmLabel}>
-                <TextField
-                  accessibilityLabel={confirmLabel}
-                  value={text}
-                  onChangeText={setText}
-                  editable={!isDeleting}
-                  maxLength={MAX_NAME_LENGTH}
-                  autoCapitalize="characters"
-                  autoCorrect={false}
-                  returnKeyType="done"
-                />
-              </FormField>
-            </Card>
+            <ConfirmWordField
+              confirmWord={confirmWord}
+              value={text}
+              isEditable={!isDeleting}
+              onChangeText={setText}
+            />
           </>
         )}
         {isPremium && (

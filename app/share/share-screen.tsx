@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RouteProps } from '@/app/routes';
-import { EditorLoader } from '@/components/layout/editor-loader';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { ChecklistSections } from '@/components/share/checklist-sections';
 import { ChecklistStep } from '@/components/share/checklist-step';
 import { EmptyTemplate } from '@/components/share/empty-template';
@@ -38,9 +38,9 @@ export function ShareScreen({ route }: RouteProps<'Share'>): ReactNode {
   });
 
   return (
-    <EditorLoader title={t('common.share')} query={dataQuery}>
+    <ScreenLoader title={t('common.share')} query={dataQuery}>
       {(data) => <ShareBuilder profile={profile} scenario={scenario} data={data} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

@@ -5,8 +5,8 @@ import type { RouteProps } from '@/app/routes';
 import { FormCard } from '@/components/form/form-card';
 import { FormFieldChecklist } from '@/components/form/form-field-checklist';
 import { FormTextField } from '@/components/form/form-text-field';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen, type Deletion } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { useEditorForm } from '@/hooks/use-editor-form';
@@ -26,9 +26,9 @@ export function TemplateEditorScreen({ route }: RouteProps<'TemplateEditor'>): R
   const title = t(templateId === undefined ? 'share.templates.create' : 'share.editor.editTitle');
 
   return (
-    <EditorLoader title={title} query={templateQuery}>
+    <ScreenLoader title={title} query={templateQuery}>
       {(template) => <TemplateEditor title={title} template={template} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

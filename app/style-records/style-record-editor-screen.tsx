@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { RouteProps, StackParamList } from '@/app/routes';
 import { RecordUsageCaption } from '@/components/form/record-usage-caption';
-import { EditorLoader } from '@/components/layout/editor-loader';
 import { EditorScreen } from '@/components/layout/editor-screen';
+import { ScreenLoader } from '@/components/layout/screen-loader';
 import { NextTimePanel } from '@/components/style-records/next-time-panel';
 import { StyleFields } from '@/components/style-records/style-fields';
+import { STYLE_CATEGORIES } from '@/constants/records';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLastFreeRecord } from '@/hooks/use-last-free-record';
 import { usePhotoSession } from '@/hooks/use-photo-session';
@@ -17,18 +18,14 @@ import {
   useStyleRecordSnapshot,
 } from '@/hooks/use-style-records';
 import { formatDate } from '@/lib/format/dates';
+import { filterRecordTypes } from '@/lib/record-types';
 import {
   styleRecordSchema,
   type StyleRecord,
   type StyleRecordFields,
   type StyleRecordInput,
 } from '@/lib/schemas/style-record';
-import {
-  getBlankStyleForm,
-  getRepeatStyleForm,
-  getStoredStyleForm,
-  getStyleCategoryChoices,
-} from '@/lib/style-record-form';
+import { getBlankStyleForm, getRepeatStyleForm, getStoredStyleForm } from '@/lib/style-record-form';
 import { useFormat } from '@/providers/format-provider';
 import { PhotoSessionProvider } from '@/providers/photo-session-provider';
 
@@ -42,9 +39,9 @@ export function StyleRecordEditorScreen({
   );
 
   return (
-    <EditorLoader title={title} query={recordQuery}>
+    <ScreenLoader title={title} query={recordQuery}>
       {(record) => <StyleRecordEditor title={title} params={params} record={record} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 
@@ -106,7 +103,7 @@ function StyleRecordEditor({ title, params, record }: StyleRecordEditorProps): R
         <StyleFields
           control={form.control}
           profileId={profileId}
-          categories={getStyleCategoryChoices(kind, defaultValues.category)}
+          categories={filterRecordTypes(STYLE_CATEGORIES, kind, defaultValues.category)}
         />
       </PhotoSessionProvider>
       {isNewRecord && <RecordUsageCaption table="styleRecords" />}

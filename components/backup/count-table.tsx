@@ -6,21 +6,22 @@ import { AppText } from '@/components/ui/app-text';
 import { RowGroup } from '@/components/ui/row-group';
 import { SPACING } from '@/constants/theme';
 import { COUNT_NAMES, type DataCounts } from '@/lib/backup/backup-counts';
+import { formatLabelledValue } from '@/lib/format/text';
 
 type CountTableProps = {
   counts: DataCounts;
   /** Adds a second column, to compare a file with the phone. */
-  phoneCounts?: DataCounts;
+  storedCounts?: DataCounts;
 };
 
 /** Lists only the kinds of data that exist. */
-export function CountTable({ counts, phoneCounts }: CountTableProps): ReactNode {
+export function CountTable({ counts, storedCounts }: CountTableProps): ReactNode {
   const { t } = useTranslation();
-  const names = COUNT_NAMES.filter((name) => counts[name] > 0 || Boolean(phoneCounts?.[name]));
+  const names = COUNT_NAMES.filter((name) => counts[name] > 0 || Boolean(storedCounts?.[name]));
 
   return (
     <RowGroup>
-      {phoneCounts && (
+      {storedCounts && (
         <View aria-hidden style={[styles.row, styles.header]}>
           <AppText variant="captionLabel" style={styles.count}>
             {t('backup.import.inFile')}
@@ -35,21 +36,21 @@ export function CountTable({ counts, phoneCounts }: CountTableProps): ReactNode 
           key={name}
           name={t(`backup.counts.${name}`)}
           count={counts[name]}
-          phoneCount={phoneCounts?.[name]}
+          storedCount={storedCounts?.[name]}
         />
       ))}
     </RowGroup>
   );
 }
 
-type CountRowProps = { name: string; count: number; phoneCount: number | undefined };
+type CountRowProps = { name: string; count: number; storedCount: number | undefined };
 
-function CountRow({ name, count, phoneCount }: CountRowProps): ReactNode {
+function CountRow({ name, count, storedCount }: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const accessibilityLabel =
-    phoneCount === undefined
-      ? t('formats.labelledValue', { label: name, value: count })
-      : t('backup.import.comparison', { name, fileCount: count, phoneCount });
+    storedCount === undefined
+      ? formatLabelledValue(name, count, t)
+      : t('backup.import.comparison', { name, fileCount: count, storedCount });
 
   return (
     <View accessible aria-label={accessibilityLabel} style={styles.row}>
@@ -57,9 +58,9 @@ function CountRow({ name, count, phoneCount }: CountRowProps): ReactNode {
       <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
         {count}
       </AppText>
-      {phoneCount !== undefined && (
+      {storedCount !== undefined && (
         <AppText color="secondaryText" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
-          {phoneCount}
+          {storedCount}
         </AppText>
       )}
     </View>

@@ -9,9 +9,9 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { RECORD_LISTS } from '@/constants/records';
 import type { ExportChoices } from '@/hooks/use-backup-export';
 import { hasUserData, type DataCounts } from '@/lib/backup/backup-counts';
-import { RECORD_LISTS } from '@/lib/backup/backup-schema';
 
 type ExportOptionsProps = {
   counts: DataCounts;

@@ -26,10 +26,10 @@ type FormatPickerProps = { selectedFormat: ExportFormat; onSelect: (format: Expo
 
 export function FormatPicker({ selectedFormat, onSelect }: FormatPickerProps): ReactNode {
   const { t } = useTranslation();
-  const checkPremium = usePremiumGate();
+  const requirePremium = usePremiumGate();
 
   function selectFormat(format: ExportFormat): void {
-    if (format === 'text' || checkPremium('dataExport')) onSelect(format);
+    if (format === 'text' || requirePremium('dataExport')) onSelect(format);
   }
 
   return (

@@ -12,26 +12,26 @@ import type { InspectedBackup } from '@/services/backup/inspect-backup';
 
 type ImportActionsProps = {
   backup: InspectedBackup;
-  phoneCounts: DataCounts;
+  storedCounts: DataCounts;
   onImport: (backup: InspectedBackup, confirmImport: () => Promise<boolean>) => void;
 };
 
-/** An empty notebook has nothing to export or to lose, so it gets no offer and no question. */
-export function ImportActions({ backup, phoneCounts, onImport }: ImportActionsProps): ReactNode {
+/** Without user data, neither the export offer nor the confirmation is shown. */
+export function ImportActions({ backup, storedCounts, onImport }: ImportActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useSheets();
   const date = formatBackupDate(backup.content, useFormat());
-  const hasDataToLose = hasUserData(phoneCounts);
+  const hasStoredData = hasUserData(storedCounts);
 
   async function confirmImport(): Promise<boolean> {
-    if (!hasDataToLose) return true;
+    if (!hasStoredData) return true;
     return confirm({
       appearance: { icon: 'swap-horizontal', tone: 'red' },
       title: t('backup.import.confirmTitle'),
       message:
-        phoneCounts.photos > 0
-          ? t('backup.import.confirmMessageWithPhotos', { date, count: phoneCounts.photos })
+        storedCounts.photos > 0
+          ? t('backup.import.confirmMessageWithPhotos', { date, count: storedCounts.photos })
           : t('backup.import.confirmMessage', { date }),
       confirmLabel: t('backup.import.confirm'),
       isDestructive: true,
@@ -40,7 +40,7 @@ export function ImportActions({ backup, phoneCounts, onImport }: ImportActionsPr
 
   return (
     <ButtonRow>
-      {hasDataToLose && (
+      {hasStoredData && (
         <Button
           variant="secondary"
           label={t('backup.import.exportFirst')}

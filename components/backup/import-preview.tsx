@@ -10,9 +10,9 @@ import { formatBackupDate } from '@/lib/backup/format-backup-date';
 import { useFormat } from '@/providers/format-provider';
 import type { InspectedBackup } from '@/services/backup/inspect-backup';
 
-type ImportPreviewProps = { backup: InspectedBackup; phoneCounts: DataCounts };
+type ImportPreviewProps = { backup: InspectedBackup; storedCounts: DataCounts };
 
-export function ImportPreview({ backup, phoneCounts }: ImportPreviewProps): ReactNode {
+export function ImportPreview({ backup, storedCounts }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
   const date = formatBackupDate(backup.content, useFormat());
   return (
@@ -24,7 +24,7 @@ export function ImportPreview({ backup, phoneCounts }: ImportPreviewProps): Reac
           caption={t('backup.import.fileChecked')}
         />
       </RowGroup>
-      {hasUserData(phoneCounts) ? (
+      {hasUserData(storedCounts) ? (
         <Notice icon="swap-horizontal" tone="red" message={t('backup.import.replaces')} />
       ) : (
         <Notice
@@ -40,7 +40,7 @@ export function ImportPreview({ backup, phoneCounts }: ImportPreviewProps): Reac
           message={t('backup.import.missingPhotos', { count: backup.missingPhotoCount })}
         />
       )}
-      <CountTable counts={backup.counts} phoneCounts={phoneCounts} />
+      <CountTable counts={backup.counts} storedCounts={storedCounts} />
     </>
   );
 }

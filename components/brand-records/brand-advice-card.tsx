@@ -8,11 +8,11 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { RowLayout } from '@/components/ui/row-layout';
 import { Touchable } from '@/components/ui/touchable';
-import { EnlargeableRow } from '@/components/values/value-row';
+import { EnlargeableRow } from '@/components/values/enlargeable-row';
 import { RECORD_TYPE_APPEARANCES } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { useNewBrandRecord } from '@/hooks/use-new-record';
 import { describeBrandAdvice, type BrandAdvice } from '@/lib/brand-advice';
 import { useFormat } from '@/providers/format-provider';
 
@@ -21,7 +21,7 @@ export function BrandAdviceCard({ advice }: { advice: BrandAdvice }): ReactNode 
   const { t } = format;
   const navigation = useNavigation();
   const copyText = useCopy();
-  const requirePremium = usePremiumGate();
+  const openNewRecord = useNewBrandRecord(advice.latestRecord.profileId);
 
   const { id, profileId, brand, itemType } = advice.latestRecord;
   const { answer, reason } = describeBrandAdvice(advice, format);
@@ -34,11 +34,6 @@ export function BrandAdviceCard({ advice }: { advice: BrandAdvice }): ReactNode 
       title: brand,
       items: [{ label: typeLabel, value }],
     });
-  }
-
-  function repeatRecord(): void {
-    if (requirePremium('brandRecords'))
-      navigation.navigate('BrandRecordEditor', { profileId, sourceRecordId: id });
   }
 
   return (
@@ -60,7 +55,7 @@ export function BrandAdviceCard({ advice }: { advice: BrandAdvice }): ReactNode 
         variant="secondary"
         icon="repeat"
         label={t('brands.boughtAgain')}
-        onPress={repeatRecord}
+        onPress={() => openNewRecord({ sourceRecordId: id })}
       />
     </Card>
   );

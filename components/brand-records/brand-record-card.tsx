@@ -69,7 +69,7 @@ export function BrandRecordCard({ record, isOnBrandScreen }: BrandRecordCardProp
             )}
           </View>
         </View>
-        <View style={styles.verdict}>
+        <View style={styles.fitRow}>
           <FitIndicator fit={record.fit} />
           {record.cutTendency && <CutPill cutTendency={record.cutTendency} />}
         </View>
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   sizes: { maxWidth: '50%' },
   size: { textAlign: 'right' },
-  verdict: {
+  fitRow: {
     minHeight: 24,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,6 +7,7 @@ import { ListHeading } from '@/components/layout/list-heading';
 import { PagedList } from '@/components/layout/paged-list';
 import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
 import { RECORD_TYPE_APPEARANCES } from '@/constants/appearance';
 import type { ItemType } from '@/constants/records';
 import { useBrandRecords, useBrands } from '@/hooks/use-brand-records';
@@ -44,6 +45,9 @@ export function BrandRecordList({
               brands.length > 1 && <AppText variant="caption">{t('brands.newestFirst')}</AppText>
             }
           />
+          {brandsQuery.isError && !recordsQuery.isError && (
+            <ErrorState onRetry={() => void brandsQuery.refetch()} />
+          )}
           {hasFilter && (
             <BrandFilter
               brands={brands}

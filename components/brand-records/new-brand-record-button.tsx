@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import type { ItemType } from '@/constants/records';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { useNewBrandRecord } from '@/hooks/use-new-record';
 
 type NewBrandRecordButtonProps = { profileId: string; itemType?: ItemType };
 
@@ -13,12 +12,8 @@ export function NewBrandRecordButton({
   itemType,
 }: NewBrandRecordButtonProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requirePremium = usePremiumGate();
-
-  function openEditor(): void {
-    if (requirePremium('brandRecords'))
-      navigation.navigate('BrandRecordEditor', { profileId, itemType });
-  }
-  return <Button icon="plus" label={t('brands.newRecord')} onPress={openEditor} />;
+  const openNewRecord = useNewBrandRecord(profileId);
+  return (
+    <Button icon="plus" label={t('brands.newRecord')} onPress={() => openNewRecord({ itemType })} />
+  );
 }

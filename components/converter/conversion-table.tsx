@@ -5,15 +5,13 @@ import { EstimateBadge, EstimateCard } from '@/components/estimates/estimate-car
 import { AppText } from '@/components/ui/app-text';
 import { Section } from '@/components/ui/section';
 import { SPACING } from '@/constants/theme';
+import type { ConversionRow } from '@/lib/conversion-rows';
 import { describeEstimateSources, ESTIMATE_SIGN } from '@/lib/format/estimates';
 import { formatMaskedMeasurement } from '@/lib/format/measurements';
 import { formatEstimate, formatSize, formatSizeScale } from '@/lib/format/sizes';
-import { joinList } from '@/lib/format/text';
-import type { ConversionRow } from '@/lib/size-converter';
+import { EMPTY_VALUE, formatLabelledValue, joinList } from '@/lib/format/text';
 import type { RecordedSize } from '@/lib/size-conversion';
 import { useFormat } from '@/providers/format-provider';
-
-const NO_VALUE = '—';
 
 type ConversionTableProps = { size: RecordedSize; rows: ConversionRow[] };
 
@@ -52,21 +50,18 @@ function SystemRow({ size, row }: { size: RecordedSize; row: ConversionRow }): R
   const format = useFormat();
   const { t } = format;
   const { estimate, ownSize } = row;
-  const typedLabel = row.system === size.system ? size.sizeLabel : NO_VALUE;
+  const typedLabel = row.system === size.system ? size.sizeLabel : EMPTY_VALUE;
   const spokenParts = [
     estimate ? formatEstimate(estimate, t) : formatSize({ ...row, sizeLabel: typedLabel }, t),
   ];
   if (ownSize) {
     spokenParts.push(
-      t('formats.labelledValue', {
-        label: t('converter.mySize'),
-        value: formatMaskedMeasurement(ownSize, format),
-      }),
+      formatLabelledValue(t('converter.mySize'), formatMaskedMeasurement(ownSize, format), t),
     );
   }
 
   return (
-    <View accessible aria-label={joinList(spokenParts, format)} style={styles.row}>
+    <View accessible aria-label={joinList(spokenParts, t)} style={styles.row}>
       <AppText color="secondaryText" style={styles.cell}>
         {formatSizeScale(row, t)}
       </AppText>
@@ -74,7 +69,7 @@ function SystemRow({ size, row }: { size: RecordedSize; row: ConversionRow }): R
         {estimate ? `${ESTIMATE_SIGN}${estimate.sizeLabel}` : typedLabel}
       </AppText>
       <AppText variant={ownSize ? 'heading' : 'caption'} style={styles.lastCell}>
-        {ownSize ? formatMaskedMeasurement(ownSize, format, 'short') : NO_VALUE}
+        {ownSize ? formatMaskedMeasurement(ownSize, format, 'short') : EMPTY_VALUE}
       </AppText>
     </View>
   );

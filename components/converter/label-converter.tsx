@@ -7,9 +7,9 @@ import { FormCard } from '@/components/form/form-card';
 import { Notice } from '@/components/ui/notice';
 import { SIZE_FIELDS, type SizeKey } from '@/constants/fields';
 import type { SizingGroup } from '@/constants/sizes';
+import { getInitialLabel, listConversionRows } from '@/lib/conversion-rows';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
 import { listSizeLabels } from '@/lib/size-conversion';
-import { getInitialLabel, listConversionRows } from '@/lib/size-converter';
 
 /** children is the system picker, which shares the input's card. */
 type LabelConverterProps = PropsWithChildren<{

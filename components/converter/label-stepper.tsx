@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_SIZE_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
-import { stepLabel } from '@/lib/size-converter';
+import { stepLabel } from '@/lib/conversion-rows';
 
 type LabelStepperProps = { labels: string[]; text: string; onChange: (text: string) => void };
 

@@ -15,7 +15,12 @@ import { useCopy } from '@/hooks/use-copy';
 import type { CounterItem } from '@/lib/counter-item';
 import { getExpiry } from '@/lib/document-expiry';
 import { formatDate } from '@/lib/format/dates';
-import { formatDocumentNumber, formatExpiry } from '@/lib/format/details';
+import {
+  formatDocument,
+  formatDocumentNumber,
+  formatExpiry,
+  formatExpiryDate,
+} from '@/lib/format/details';
 import { joinCaption } from '@/lib/format/text';
 import type { DocumentRecord } from '@/lib/schemas/document';
 import { useFormat } from '@/providers/format-provider';
@@ -32,8 +37,7 @@ export function DocumentCard({ document }: { document: DocumentRecord }): ReactN
   const tone = isFlagged ? 'red' : 'green';
   const number = formatDocumentNumber(document);
   const date = formatDate(document.expiresAt, format);
-  const dateKey = expiry.status === 'expired' ? 'expiredOn' : 'expiresOn';
-  const dateText = t(`profileData.documents.${dateKey}`, { date });
+  const dateText = formatExpiryDate(document, format);
 
   function enlargeDocument(): void {
     const items: CounterItem[] = [{ label: t('profileData.documents.expiresAt'), value: date }];
@@ -47,7 +51,7 @@ export function DocumentCard({ document }: { document: DocumentRecord }): ReactN
         aria-label={joinCaption([label, number, formatExpiry(expiry, t), dateText])}
         accessibilityHint={t('common.editHint')}
         onPress={() => navigation.navigate('DocumentEditor', { profileId, recordId: id })}
-        onCopy={() => copyText(joinCaption([label, number, dateText]), true)}
+        onCopy={() => copyText(formatDocument(document, format), true)}
       >
         <View style={styles.heading}>
           <RowLayout

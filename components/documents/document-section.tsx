@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentCard } from '@/components/documents/document-card';
-import { EntrySection } from '@/components/profile-data/entry-section';
+import { EntrySection } from '@/components/values/entry-section';
 import type { DocumentRecord } from '@/lib/schemas/document';
 
 type DocumentSectionProps = { profileId: string; documents: DocumentRecord[] };

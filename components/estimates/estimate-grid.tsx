@@ -10,6 +10,7 @@ import { useMask } from '@/hooks/use-mask';
 import { createSizeItem } from '@/lib/counter-item';
 import { ESTIMATE_SIGN } from '@/lib/format/estimates';
 import { formatEstimate, formatSizeScale } from '@/lib/format/sizes';
+import { joinList } from '@/lib/format/text';
 import { MASK } from '@/lib/masking';
 import type { ReferenceSize } from '@/lib/reference-sizes';
 import { useFormat } from '@/providers/format-provider';
@@ -36,7 +37,7 @@ function EstimateCell({
   const { t } = useFormat();
   const navigation = useNavigation();
   const copyText = useCopy();
-  const { isMasked, reveal } = useMask(estimate.sensitiveKeys);
+  const { isMasked, revealValue } = useMask(estimate.sensitiveKeys);
 
   const isSensitive = estimate.sensitiveKeys.length > 0;
   const title = t(`sizes.categories.${estimate.category}`);
@@ -50,8 +51,8 @@ function EstimateCell({
 
   return (
     <Touchable
-      aria-label={`${title}, ${isMasked ? `${scale}, ${t('common.hidden')}` : markedText}`}
-      onPress={isMasked ? reveal : enlargeEstimate}
+      aria-label={joinList(isMasked ? [title, scale, t('common.hidden')] : [title, markedText], t)}
+      onPress={isMasked ? revealValue : enlargeEstimate}
       onCopy={() => copyText(markedText, isSensitive)}
       style={styles.cell}
     >

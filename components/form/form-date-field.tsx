@@ -10,6 +10,7 @@ import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { useBackgroundTimeout } from '@/hooks/use-background-timeout';
 import { formatDay } from '@/lib/format/dates';
+import { formatLabelledValue } from '@/lib/format/text';
 import { useFormat } from '@/providers/format-provider';
 import { useServices } from '@/providers/services-provider';
 
@@ -64,7 +65,7 @@ export function FormDateField<Values extends FieldValues, Output>({
         <TextButton
           icon="calendar-blank-outline"
           label={dateText}
-          accessibilityLabel={`${label}: ${dateText}`}
+          accessibilityLabel={formatLabelledValue(label, dateText, t)}
           onPress={togglePicker}
         />
         {isOptional && date !== null && (

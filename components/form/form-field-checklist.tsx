@@ -9,6 +9,7 @@ import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { ExpandableCard } from '@/components/ui/expandable-card';
 import { FIELD_CATEGORIES, type FieldCategory, type FieldKey } from '@/constants/fields';
 import { listFieldChoices, type FieldChoice } from '@/lib/field-choices';
+import { joinList } from '@/lib/format/text';
 import { fieldKeysSchema } from '@/lib/schemas/scenario';
 
 /** Picks catalogue fields, one category at a time. The form field holds an array of field keys. */
@@ -37,7 +38,7 @@ export function FormFieldChecklist<Values extends FieldValues, Output>(
           <ExpandableCard
             key={category}
             title={t(`fields.categories.${category}`)}
-            caption={selectedLabels.join(t('formats.listSeparator'))}
+            caption={joinList(selectedLabels, t)}
             isExpanded={category === expandedCategory}
             onToggle={() => setExpandedCategory(category === expandedCategory ? null : category)}
           >

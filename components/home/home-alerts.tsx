@@ -8,8 +8,8 @@ import { Pill } from '@/components/ui/pill';
 import { RowGroup } from '@/components/ui/row-group';
 import { FIELD_CATEGORY_APPEARANCES } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
-import { useOpenMeasurementEditor } from '@/hooks/use-open-measurement-editor';
-import { getExpiry } from '@/lib/document-expiry';
+import { useOpenEntry } from '@/hooks/use-open-entry';
+import { listFlaggedDocuments } from '@/lib/document-expiry';
 import { formatDate } from '@/lib/format/dates';
 import { getFieldLabel } from '@/lib/format/labels';
 import { isDueForRemeasuring } from '@/lib/measurements';
@@ -26,12 +26,9 @@ export function HomeAlerts({ profile, values }: HomeAlertsProps): ReactNode {
   const format = useFormat();
   const { t, today } = format;
   const navigation = useNavigation();
-  const openEditor = useOpenMeasurementEditor(profile.id);
+  const openEntry = useOpenEntry(profile.id);
 
-  // Latest expiry first, so that a long-expired document cannot push out one that can be renewed.
-  const documents = values.documents
-    .filter((document) => getExpiry(document, today).status !== 'valid')
-    .reverse();
+  const documents = listFlaggedDocuments(values.documents, today);
   const outdated = Object.values(values.measurements).filter((measurement) =>
     isDueForRemeasuring(measurement, profile, today),
   );
@@ -69,7 +66,7 @@ export function HomeAlerts({ profile, values }: HomeAlertsProps): ReactNode {
             title={getFieldLabel(fieldKey, t)}
             caption={formatDate(measuredAt, format)}
             trailing={<Pill tone="amber" label={t('measurements.measureAgain')} />}
-            onPress={() => openEditor(fieldKey)}
+            onPress={() => openEntry({ kind: 'measurement', fieldKey })}
           />
         ))}
       </RowGroup>

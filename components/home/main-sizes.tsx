@@ -5,8 +5,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useMeasurementActions } from '@/hooks/use-measurement-actions';
-import { useOpenMeasurementEditor } from '@/hooks/use-open-measurement-editor';
+import { useOpenEntry } from '@/hooks/use-open-entry';
 import { formatMeasurement } from '@/lib/format/measurements';
+import { joinList } from '@/lib/format/text';
 import { listMainSizes } from '@/lib/main-sizes';
 import { MASK } from '@/lib/masking';
 import type { CurrentMeasurements, Measurement } from '@/lib/schemas/measurement';
@@ -19,7 +20,7 @@ type MainSizesProps = { profile: Profile; measurements: CurrentMeasurements };
 export function MainSizes({ profile, measurements }: MainSizesProps): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const openEditor = useOpenMeasurementEditor(profile.id);
+  const openEntry = useOpenEntry(profile.id);
 
   return (
     <View style={styles.tiles}>
@@ -31,7 +32,7 @@ export function MainSizes({ profile, measurements }: MainSizesProps): ReactNode 
             key={fieldKey}
             label={label}
             accessibilityLabel={t('common.addNamed', { name: label })}
-            onPress={() => openEditor(fieldKey)}
+            onPress={() => openEntry({ kind: 'measurement', fieldKey })}
           >
             <AppText variant="heading" color="accent">
               {t('common.add')}
@@ -51,7 +52,7 @@ function RecordedSizeTile({
   measurement: Measurement;
 }): ReactNode {
   const format = useFormat();
-  const { isMasked, reveal, copy, enlarge } = useMeasurementActions(measurement);
+  const { isMasked, revealValue, copyValue, enlargeValue } = useMeasurementActions(measurement);
   const spokenValue = isMasked
     ? format.t('common.hidden')
     : formatMeasurement(measurement, format).text;
@@ -59,9 +60,9 @@ function RecordedSizeTile({
   return (
     <SizeTile
       label={label}
-      accessibilityLabel={`${label}, ${spokenValue}`}
-      onPress={isMasked ? reveal : enlarge}
-      onCopy={copy}
+      accessibilityLabel={joinList([label, spokenValue], format.t)}
+      onPress={isMasked ? revealValue : enlargeValue}
+      onCopy={copyValue}
     >
       <AppText variant="heading" numberOfLines={1}>
         {isMasked ? MASK : formatMeasurement(measurement, format, 'short').text}

@@ -76,10 +76,18 @@ function useProfileSheet(activeProfileId: string): () => void {
       options,
       selectedValue: activeProfileId,
     });
-    if (choice === 'manage') navigation.navigate('Profiles');
-    else if (choice === 'add') {
-      if (requirePremium('profiles')) navigation.navigate('ProfileEditor', {});
-    } else if (choice !== null) await updateSettings({ activeProfileId: choice });
+    switch (choice) {
+      case null:
+        break;
+      case 'manage':
+        navigation.navigate('Profiles');
+        break;
+      case 'add':
+        if (requirePremium('profiles')) navigation.navigate('ProfileEditor', {});
+        break;
+      default:
+        await updateSettings({ activeProfileId: choice });
+    }
   });
 }
 

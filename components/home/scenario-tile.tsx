@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { useCardStyle } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Touchable } from '@/components/ui/touchable';
+import { joinList } from '@/lib/format/text';
 import { getScenarioTitle, type Scenario } from '@/lib/scenarios';
 import { useFormat } from '@/providers/format-provider';
 
@@ -23,7 +24,7 @@ export function ScenarioTile({ scenario, summary }: ScenarioTileProps): ReactNod
 
   return (
     <Touchable
-      aria-label={`${title}, ${caption}`}
+      aria-label={joinList([title, caption], t)}
       onPress={() => navigation.navigate('Scenario', { scenarioId: scenario.id })}
       style={[cardStyle, isFullWidth ? styles.fullWidth : styles.halfWidth]}
     >

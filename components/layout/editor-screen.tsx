@@ -23,12 +23,15 @@ export type Deletion = {
   onDelete: () => Promise<unknown>;
 };
 
+/** false keeps the editor open. A string is the saved record's id. */
+type SaveResult = false | string | void;
+
 type EditorScreenProps<Input extends FieldValues, Output> = PropsWithChildren<{
   title: string;
   profileId?: string;
   form: UseFormReturn<Input, unknown, Output>;
-  /** The editor closes unless this rejects or resolves to false. */
-  onSave: (values: Output) => Promise<unknown>;
+  /** A rejection keeps the editor open, and is reported. */
+  onSave: (values: Output) => Promise<SaveResult>;
   /** Runs after a save has closed the editor. */
   onSaved?: () => void;
   onInvalid?: (invalidNames: string[]) => void;

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 
 type ListHeadingProps = { title: string; trailing?: ReactNode };
 
-/** The heading of a PagedList's items. It takes back the gap that the list puts after it. */
+/** The heading of a PagedList's items. A negative margin cancels the list's gap. */
 export function ListHeading(props: ListHeadingProps): ReactNode {
   return (
     <View style={styles.heading}>

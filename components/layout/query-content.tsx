@@ -2,12 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { ErrorState } from '@/components/ui/error-state';
-
-export type QueryState<Data> = {
-  data: Data | undefined;
-  isError: boolean;
-  refetch: () => Promise<unknown>;
-};
+import type { QueryState } from '@/hooks/use-service-query';
 
 type QueryContentProps<Data> = { query: QueryState<Data>; children: (data: Data) => ReactNode };
 

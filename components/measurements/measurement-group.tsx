@@ -6,14 +6,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { AddRow } from '@/components/values/add-row';
 import type { MeasurementKey } from '@/constants/fields';
-import { useOpenMeasurementEditor } from '@/hooks/use-open-measurement-editor';
+import { useOpenEntry } from '@/hooks/use-open-entry';
 import { listEmptyFields } from '@/lib/empty-fields';
 import { joinList } from '@/lib/format/text';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
 import type { Profile } from '@/lib/schemas/profile';
 import { useFormat } from '@/providers/format-provider';
 
-/** Empty rows fill the card up to this many rows, and the rest wait behind one more row. */
+/** Empty rows fill the card up to this many rows. Further empty fields collapse into one row. */
 const COLLAPSED_ROW_COUNT = 4;
 
 type MeasurementGroupProps = {
@@ -31,7 +31,7 @@ export function MeasurementGroup({
   isInitiallyExpanded = false,
 }: MeasurementGroupProps): ReactNode {
   const format = useFormat();
-  const openEditor = useOpenMeasurementEditor(profile.id);
+  const openEntry = useOpenEntry(profile.id);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
   const recorded = fieldKeys.flatMap((key) => measurements[key] ?? []);
@@ -46,7 +46,11 @@ export function MeasurementGroup({
         <MeasurementRow key={measurement.fieldKey} profile={profile} measurement={measurement} />
       ))}
       {visibleFields.map(({ fieldKey, label }) => (
-        <AddRow key={fieldKey} label={label} onPress={() => openEditor(fieldKey)} />
+        <AddRow
+          key={fieldKey}
+          label={label}
+          onPress={() => openEntry({ kind: 'measurement', fieldKey })}
+        />
       ))}
       {isCollapsed && (
         <ListRow
@@ -54,7 +58,7 @@ export function MeasurementGroup({
           titleColor="accent"
           caption={joinList(
             emptyFields.slice(freeRowCount).map(({ label }) => label),
-            format,
+            format.t,
           )}
           numberOfLines={1}
           trailing={<Icon name="chevron-down" />}

@@ -3,12 +3,9 @@ import type { ReactNode } from 'react';
 
 import { HistoryPlot } from '@/components/measurements/history-plot';
 import { AppText } from '@/components/ui/app-text';
-import { ErrorState } from '@/components/ui/error-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
-import { RowGroup } from '@/components/ui/row-group';
-import { Section } from '@/components/ui/section';
-import { TextButton } from '@/components/ui/text-button';
+import { HistorySection } from '@/components/values/history-section';
 import { useMeasurementHistory } from '@/hooks/use-measurements';
 import { formatDate } from '@/lib/format/dates';
 import { formatMeasurement } from '@/lib/format/measurements';
@@ -18,42 +15,29 @@ import type { FieldTarget } from '@/services/measurements';
 
 export function MeasurementHistory({ profileId, fieldKey }: FieldTarget): ReactNode {
   const format = useFormat();
-  const { t } = format;
   const navigation = useNavigation();
-  const {
-    data: history = [],
-    isError,
-    refetch,
-    hasNextPage,
-    loadNextPage,
-  } = useMeasurementHistory({ profileId, fieldKey });
+  const query = useMeasurementHistory({ profileId, fieldKey });
+  const trend = query.data && getLengthTrend(query.data, format);
 
-  if (isError) return <ErrorState onRetry={() => void refetch()} />;
-  if (history.length === 0) return null;
-
-  const trend = getLengthTrend(history, format);
   return (
-    <Section
-      title={t('common.history')}
+    <HistorySection
+      query={query}
       trailing={trend && <Pill tone="green" label={trend.changeText} />}
+      renderRow={(measurement) => (
+        <ListRow
+          key={measurement.id}
+          title={formatDate(measurement.measuredAt, format)}
+          accessibilityHint={format.t('common.editHint')}
+          trailing={
+            <AppText variant="label">{formatMeasurement(measurement, format).text}</AppText>
+          }
+          onPress={() =>
+            navigation.navigate('HistoryEntryEditor', { measurementId: measurement.id })
+          }
+        />
+      )}
     >
       {trend && <HistoryPlot points={trend.points} />}
-      <RowGroup>
-        {history.map((measurement) => (
-          <ListRow
-            key={measurement.id}
-            title={formatDate(measurement.measuredAt, format)}
-            accessibilityHint={t('common.editHint')}
-            trailing={
-              <AppText variant="label">{formatMeasurement(measurement, format).text}</AppText>
-            }
-            onPress={() =>
-              navigation.navigate('HistoryEntryEditor', { measurementId: measurement.id })
-            }
-          />
-        ))}
-      </RowGroup>
-      {hasNextPage && <TextButton label={t('measurements.showEarlier')} onPress={loadNextPage} />}
-    </Section>
+    </HistorySection>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { ValueRow } from '@/components/values/value-row';
 import { useMeasurementActions } from '@/hooks/use-measurement-actions';
-import { useOpenMeasurementEditor } from '@/hooks/use-open-measurement-editor';
+import { useOpenEntry } from '@/hooks/use-open-entry';
 import { isLengthKey } from '@/lib/fields';
 import { formatDate } from '@/lib/format/dates';
 import type { FormatContext } from '@/lib/format/format-context';
@@ -11,7 +11,7 @@ import { getValueLabel } from '@/lib/format/labels';
 import { formatLength, getDisplayUnit } from '@/lib/format/lengths';
 import { formatMeasurement } from '@/lib/format/measurements';
 import { formatSizeScale } from '@/lib/format/sizes';
-import { joinCaption } from '@/lib/format/text';
+import { joinCaption, joinList } from '@/lib/format/text';
 import { MASK } from '@/lib/masking';
 import { getLength, getRecordedSize, isDueForRemeasuring } from '@/lib/measurements';
 import type { Measurement } from '@/lib/schemas/measurement';
@@ -23,8 +23,8 @@ type MeasurementRowProps = { profile: Profile; measurement: Measurement };
 export function MeasurementRow({ profile, measurement }: MeasurementRowProps): ReactNode {
   const format = useFormat();
   const { t, today } = format;
-  const openEditor = useOpenMeasurementEditor(profile.id);
-  const { isMasked, reveal, copy, enlarge } = useMeasurementActions(measurement);
+  const openEntry = useOpenEntry(profile.id);
+  const { isMasked, revealValue, copyValue, enlargeValue } = useMeasurementActions(measurement);
 
   const label = getValueLabel(measurement.fieldKey, t);
   const { value, unit, text } = formatMeasurement(measurement, format);
@@ -49,13 +49,18 @@ export function MeasurementRow({ profile, measurement }: MeasurementRowProps): R
       }
       value={isMasked ? MASK : value}
       unit={isMasked ? null : unit}
-      accessibilityLabel={[label, isMasked ? t('common.hidden') : text, reminder]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={joinList(
+        [label, isMasked ? t('common.hidden') : text, ...(reminder ? [reminder] : [])],
+        t,
+      )}
       isMasked={isMasked}
-      onPress={isMasked ? reveal : () => openEditor(measurement.fieldKey)}
-      onCopy={copy}
-      onEnlarge={enlarge}
+      onPress={
+        isMasked
+          ? revealValue
+          : () => openEntry({ kind: 'measurement', fieldKey: measurement.fieldKey })
+      }
+      onCopy={copyValue}
+      onEnlarge={enlargeValue}
     />
   );
 }

@@ -9,10 +9,10 @@ import { Card } from '@/components/ui/card';
 import { RowLayout } from '@/components/ui/row-layout';
 import { TextButton } from '@/components/ui/text-button';
 import { RECORD_TYPE_APPEARANCES } from '@/constants/appearance';
-import { SIZE_FIELDS, type SizeKey } from '@/constants/fields';
 import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { getSizeKeys } from '@/lib/fields';
+import { getSystemLabel } from '@/lib/format/labels';
 import type {
   QuickStartCategory,
   QuickStartFields,
@@ -31,12 +31,11 @@ export function QuickSizeCard({ control, category }: QuickSizeCardProps): ReactN
   const sizingGroup = useWatch({ control, name: 'sizingGroup' }) ?? null;
   const { field: keyField } = useController({ control, name: `sizes.${category}.fieldKey` });
   const label = t(`sizes.categories.${category}`);
-  const getSystemName = (key: SizeKey): string => t(`sizes.systems.${SIZE_FIELDS[key].system}`);
 
   const chooseSystem = useAction(async () => {
     const sizeKey = await chooseOption({
       title: t('sizes.system'),
-      options: getSizeKeys(category).map((key) => ({ value: key, label: getSystemName(key) })),
+      options: getSizeKeys(category).map((key) => ({ value: key, label: getSystemLabel(key, t) })),
       selectedValue: keyField.value,
     });
     if (sizeKey) keyField.onChange(sizeKey);
@@ -50,10 +49,10 @@ export function QuickSizeCard({ control, category }: QuickSizeCardProps): ReactN
         trailing={
           <TextButton
             icon="chevron-down"
-            label={getSystemName(keyField.value)}
+            label={getSystemLabel(keyField.value, t)}
             accessibilityLabel={t('quickStart.changeSystem', {
               category: label,
-              system: getSystemName(keyField.value),
+              system: getSystemLabel(keyField.value, t),
             })}
             onPress={chooseSystem}
           />

@@ -8,6 +8,7 @@ import { SizeSuggestions } from '@/components/measurements/size-suggestions';
 import { SizingGroupField } from '@/components/measurements/sizing-group-field';
 import { SIZE_FIELDS, type SizeKey } from '@/constants/fields';
 import type { MeasurementForm } from '@/hooks/use-measurement-form';
+import { getSystemLabel } from '@/lib/format/labels';
 
 type SizeInputProps = {
   control: MeasurementForm['control'];
@@ -29,7 +30,7 @@ export function SizeInput({ control, sizeKeys }: SizeInputProps): ReactNode {
           name="fieldKey"
           label={t('sizes.system')}
           values={sizeKeys}
-          getLabel={(key) => t(`sizes.systems.${SIZE_FIELDS[key].system}`)}
+          getLabel={(key) => getSystemLabel(key, t)}
         />
       )}
       <SizingGroupField control={control} name="sizingGroup" scale={SIZE_FIELDS[sizeKey].scale} />

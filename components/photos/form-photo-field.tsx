@@ -22,7 +22,7 @@ export function FormPhotoField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { chooseOption } = useSheets();
-  const { isPicking, deniedSource, addPhotos } = useEditorPhotoSession();
+  const { isPicking, isCameraDenied, addPhotos } = useEditorPhotoSession();
   const { field } = useController({ control, name });
   const photoNames = photoNamesSchema.parse(field.value);
   const isFull = photoNames.length === MAX_PHOTOS_PER_RECORD;
@@ -71,7 +71,7 @@ export function FormPhotoField<Values extends FieldValues, Output>({
           />
         )}
       </PhotoTileGrid>
-      {deniedSource !== null && <PermissionNotice source={deniedSource} />}
+      {isCameraDenied && <PermissionNotice />}
     </FormField>
   );
 }

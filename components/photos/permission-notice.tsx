@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
 import { TextButton } from '@/components/ui/text-button';
 import { useAction } from '@/hooks/use-action';
-import type { PhotoSource } from '@/services/app-services';
 import { openAppSettings } from '@/services/device/app-settings';
 
-export function PermissionNotice({ source }: { source: PhotoSource }): ReactNode {
+export function PermissionNotice(): ReactNode {
   const { t } = useTranslation();
   const openSettings = useAction(openAppSettings, t('photos.openSettingsFailed'));
   return (
-    <Notice icon="camera-off-outline" tone="amber" message={t(`photos.denied.${source}`)}>
+    <Notice icon="camera-off-outline" tone="amber" message={t('photos.cameraDenied')}>
       <TextButton
         color="amber"
         icon="cog-outline"

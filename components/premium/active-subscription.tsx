@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { BenefitList } from '@/components/premium/benefit-list';
-import { FinePrint } from '@/components/premium/fine-print';
 import { PaywallFrame } from '@/components/premium/paywall-frame';
 import { Button } from '@/components/ui/button';
+import { FinePrint } from '@/components/ui/fine-print';
 import { RowGroup } from '@/components/ui/row-group';
 import { RowLayout } from '@/components/ui/row-layout';
 import { useGoBack } from '@/hooks/use-go-back';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BenefitList } from '@/components/premium/benefit-list';
 import { CheckoutStatus } from '@/components/premium/checkout-status';
-import { FinePrint } from '@/components/premium/fine-print';
 import { PaywallFrame } from '@/components/premium/paywall-frame';
 import { PlanPicker } from '@/components/premium/plan-picker';
 import { PlansErrorCard, PlansLoadingCard } from '@/components/premium/plan-placeholders';
 import { Button } from '@/components/ui/button';
+import { FinePrint } from '@/components/ui/fine-print';
 import { Notice } from '@/components/ui/notice';
 import { TextButton } from '@/components/ui/text-button';
 import { FREE_RECORD_LIMIT } from '@/constants/limits';

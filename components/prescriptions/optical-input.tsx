@@ -13,7 +13,8 @@ import { useCompactLayout } from '@/hooks/use-compact-layout';
 import type { PrescriptionForm } from '@/hooks/use-prescriptions';
 import { getFieldLabel } from '@/lib/format/labels';
 import { getPowerSign, isSignedField, POWER_SIGNS, removePowerSign } from '@/lib/optical';
-import { isBlank, PAIRED_KEYS } from '@/lib/prescription-form';
+import { PAIRED_KEYS } from '@/lib/prescription';
+import { isBlank } from '@/lib/prescription-form';
 
 const INPUT_WIDTH = 104;
 

@@ -6,6 +6,7 @@ import type { OpticalKey } from '@/constants/fields';
 import { SPACING } from '@/constants/theme';
 import { getFieldLabel } from '@/lib/format/labels';
 import { formatMeasurement } from '@/lib/format/measurements';
+import { EMPTY_VALUE, joinList } from '@/lib/format/text';
 import {
   DISTANCE_PARAMETER,
   EYES,
@@ -17,7 +18,6 @@ import {
 import { useFormat } from '@/providers/format-provider';
 import { useTheme } from '@/providers/theme-provider';
 
-const BLANK_VALUE = '—';
 /** A value's font size as a fraction of the window width, at which −10.25 still fits its column. */
 const FONT_SIZE_RATIOS = { regular: 0.07, large: 0.098 };
 const MAX_LAYOUT_WIDTH = 520;
@@ -108,7 +108,7 @@ function GridRow({ name, fieldKeys, prescription, fontSize }: GridRowProps): Rea
           <View key={key} style={styles.cell}>
             <AppText
               aria-hidden={!cell}
-              aria-label={cell && `${getFieldLabel(key, t)}, ${cell.text}`}
+              aria-label={cell && joinList([getFieldLabel(key, t), cell.text], t)}
               variant={cell ? 'display' : 'body'}
               color={cell ? 'text' : 'secondaryText'}
               allowFontScaling={false}
@@ -116,7 +116,7 @@ function GridRow({ name, fieldKeys, prescription, fontSize }: GridRowProps): Rea
               adjustsFontSizeToFit
               style={{ fontSize, lineHeight: fontSize * 1.3 }}
             >
-              {cell?.value ?? BLANK_VALUE}
+              {cell?.value ?? EMPTY_VALUE}
               {cell?.unit ? (
                 <AppText variant="caption" allowFontScaling={false}>{` ${cell.unit}`}</AppText>
               ) : null}

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '@/components/ui/error-state';
 import { ListRow } from '@/components/ui/list-row';
-import { RowGroup } from '@/components/ui/row-group';
-import { Section } from '@/components/ui/section';
-import { TextButton } from '@/components/ui/text-button';
+import { HistorySection } from '@/components/values/history-section';
 import { usePrescriptionHistory } from '@/hooks/use-prescriptions';
 import type { CalendarDate } from '@/lib/calendar-date';
 import { formatDate } from '@/lib/format/dates';
@@ -18,36 +15,25 @@ type PrescriptionHistoryProps = LensTarget & { onSelect: (measuredAt: CalendarDa
 export function PrescriptionHistory({ onSelect, ...target }: PrescriptionHistoryProps): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const {
-    data: history = [],
-    isError,
-    refetch,
-    hasNextPage,
-    loadNextPage,
-  } = usePrescriptionHistory(target);
-
-  if (isError) return <ErrorState onRetry={() => void refetch()} />;
-  if (history.length === 0) return null;
+  const query = usePrescriptionHistory(target);
 
   return (
-    <Section title={t('common.history')}>
-      <RowGroup>
-        {history.map((prescription) => {
-          const date = formatDate(prescription.measuredAt, format);
-          const lines = formatPrescriptionLines(prescription, format);
-          return (
-            <ListRow
-              key={prescription.measuredAt}
-              title={date}
-              caption={lines.join('\n')}
-              accessibilityLabel={joinList([date, ...lines], format)}
-              accessibilityHint={t('common.editHint')}
-              onPress={() => onSelect(prescription.measuredAt)}
-            />
-          );
-        })}
-      </RowGroup>
-      {hasNextPage && <TextButton label={t('measurements.showEarlier')} onPress={loadNextPage} />}
-    </Section>
+    <HistorySection
+      query={query}
+      renderRow={(prescription) => {
+        const date = formatDate(prescription.measuredAt, format);
+        const lines = formatPrescriptionLines(prescription, format);
+        return (
+          <ListRow
+            key={prescription.measuredAt}
+            title={date}
+            caption={lines.join('\n')}
+            accessibilityLabel={joinList([date, ...lines], t)}
+            accessibilityHint={t('common.editHint')}
+            onPress={() => onSelect(prescription.measuredAt)}
+          />
+        );
+      }}
+    />
   );
 }

@@ -9,9 +9,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { OPTICAL_FIELDS } from '@/constants/fields';
+import type { LensType } from '@/constants/records';
 import type { PrescriptionForm } from '@/hooks/use-prescriptions';
 import { joinCaption } from '@/lib/format/text';
-import type { LensType } from '@/lib/optical';
 import { DISTANCE_PARAMETER, EYES, LENS_PARAMETERS, type Eye } from '@/lib/prescription';
 
 type ControlProps = { control: PrescriptionForm['control'] };

@@ -6,17 +6,17 @@ import { PrescriptionGrid } from '@/components/prescriptions/prescription-grid';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
-import { AddRow } from '@/components/values/add-row';
+import { EntrySection } from '@/components/values/entry-section';
+import type { LensType } from '@/constants/records';
 import { SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
 import { useMask } from '@/hooks/use-mask';
 import { formatPrescription, formatPrescriptionDate } from '@/lib/format/prescriptions';
+import { joinList } from '@/lib/format/text';
 import { MASK } from '@/lib/masking';
-import type { LensType } from '@/lib/optical';
 import { findCurrentPrescription, type Prescription } from '@/lib/prescription';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
 import { useFormat } from '@/providers/format-provider';
@@ -43,15 +43,13 @@ export function PrescriptionSection({
 
   if (!prescription) {
     return (
-      <Section title={title}>
-        <RowGroup>
-          <AddRow
-            label={t(`profileData.prescription.names.${lensType}`)}
-            caption={t(`profileData.prescription.examples.${lensType}`)}
-            onPress={openEditor}
-          />
-        </RowGroup>
-      </Section>
+      <EntrySection
+        title={title}
+        entryName={t(`profileData.prescription.names.${lensType}`)}
+        example={t(`profileData.prescription.examples.${lensType}`)}
+        isEmpty
+        onAdd={openEditor}
+      />
     );
   }
   return (
@@ -78,7 +76,7 @@ function PrescriptionCard({ profileId, prescription, onEdit }: PrescriptionCardP
   const { t } = format;
   const navigation = useNavigation();
   const copyText = useCopy();
-  const { isMasked, reveal } = useMask(
+  const { isMasked, revealValue } = useMask(
     sensitive ? measurements.map(({ fieldKey }) => fieldKey) : [],
   );
   const title = t(`fields.lensTypes.${lensType}`);
@@ -91,9 +89,9 @@ function PrescriptionCard({ profileId, prescription, onEdit }: PrescriptionCardP
           appearance={{ icon: 'eye-off-outline', tone: 'teal' }}
           title={t('profileData.prescription.tapToShow')}
           trailing={<AppText variant="value">{MASK}</AppText>}
-          accessibilityLabel={`${title}, ${t('common.hidden')}`}
+          accessibilityLabel={joinList([title, t('common.hidden')], t)}
           accessibilityHint={t('common.revealHint')}
-          onPress={reveal}
+          onPress={revealValue}
           onCopy={() => copyText(text, sensitive)}
         />
       ) : (

@@ -5,8 +5,8 @@ import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandMark } from '@/components/privacy/brand-mark';
-import { UnlockButton } from '@/components/privacy/unlock-button';
 import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { Hero } from '@/components/ui/hero';
 import { TapeTicks } from '@/components/ui/tape-ticks';
 import { SPACING } from '@/constants/theme';
@@ -51,7 +51,12 @@ export function LockScreen(): ReactNode {
           <TapeTicks tickCount={21} />
         </View>
       </ScrollView>
-      <UnlockButton onPress={unlock} />
+      <Button
+        variant="onHero"
+        icon="lock-open-outline"
+        label={t('privacy.lock.unlock')}
+        onPress={unlock}
+      />
     </Hero>
   );
 }

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { usePreferenceActions } from '@/hooks/use-preference-actions';
+import { formatLabelledValue } from '@/lib/format/text';
 import type { Preference } from '@/lib/schemas/preference';
 import { useTheme } from '@/providers/theme-provider';
 
@@ -51,16 +52,13 @@ export function AllergyCard({ profileId, allergies }: AllergyCardProps): ReactNo
 /** Never truncated: the end of the text may be the part that matters. */
 function AllergyRow({ allergy }: { allergy: Preference }): ReactNode {
   const { t } = useTranslation();
-  const { edit, copy } = usePreferenceActions(allergy, []);
+  const { openEditor, copyValue } = usePreferenceActions(allergy, []);
   return (
     <Touchable
-      aria-label={t('formats.labelledValue', {
-        label: t('profileData.preferences.names.allergy'),
-        value: allergy.text,
-      })}
+      aria-label={formatLabelledValue(t('profileData.preferences.names.allergy'), allergy.text, t)}
       accessibilityHint={t('common.editHint')}
-      onPress={edit}
-      onCopy={copy}
+      onPress={openEditor}
+      onCopy={copyValue}
       style={styles.row}
     >
       <Icon name="alert" color="red" />

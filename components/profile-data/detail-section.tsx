@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow } from '@/components/profile-data/detail-row';
+import { PersonalDetailRow } from '@/components/profile-data/personal-detail-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { TextButton } from '@/components/ui/text-button';
@@ -32,7 +32,7 @@ export function DetailSection({
   const navigation = useNavigation();
   const recorded = selectDetails(details, detailKeys);
   const sensitiveIds = recorded.filter(({ sensitive }) => sensitive).map(({ id }) => id);
-  const { isMasked, reveal } = useMask(sensitiveIds);
+  const { isMasked, revealValue } = useMask(sensitiveIds);
   const addableKeys = detailKeys.filter(
     (key) => DETAIL_FIELDS[key].isRepeatable || !recorded.some((detail) => detail.key === key),
   );
@@ -47,14 +47,14 @@ export function DetailSection({
             label={t(
               sensitiveIds.length > 1 ? 'profileData.details.showAll' : 'authentication.show',
             )}
-            onPress={reveal}
+            onPress={revealValue}
           />
         )
       }
     >
       <RowGroup>
         {recorded.map((detail) => (
-          <DetailRow key={detail.id} detail={detail} />
+          <PersonalDetailRow key={detail.id} detail={detail} />
         ))}
         {addableKeys.map((detailKey) => {
           const isOther = detailKey === 'other';

@@ -16,15 +16,15 @@ type DrinkOrderCardProps = { order: Preference; preferences: Preference[] };
 
 export function DrinkOrderCard({ order, preferences }: DrinkOrderCardProps): ReactNode {
   const { t } = useTranslation();
-  const { edit, copy, enlarge } = usePreferenceActions(order, preferences);
+  const { openEditor, copyValue, enlargeValue } = usePreferenceActions(order, preferences);
   const hasAllergies = selectPreferences(preferences, 'allergy').length > 0;
 
   return (
     <Card style={styles.card}>
       <Touchable
         aria-label={t('counter.showNamed', { name: order.text })}
-        onPress={enlarge}
-        onCopy={copy}
+        onPress={enlargeValue}
+        onCopy={copyValue}
         style={styles.order}
       >
         <AppText variant="display" numberOfLines={5} maxFontSizeMultiplier={1.4}>
@@ -42,7 +42,7 @@ export function DrinkOrderCard({ order, preferences }: DrinkOrderCardProps): Rea
         color="secondaryText"
         size={20}
         accessibilityLabel={t('common.editNamed', { name: order.text })}
-        onPress={edit}
+        onPress={openEditor}
       />
     </Card>
   );

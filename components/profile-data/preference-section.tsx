@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AllergyCard } from '@/components/profile-data/allergy-card';
-import { EntrySection } from '@/components/profile-data/entry-section';
 import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
-import { EnlargeableRow } from '@/components/values/value-row';
+import { EnlargeableRow } from '@/components/values/enlargeable-row';
+import { EntrySection } from '@/components/values/entry-section';
 import type { PreferenceCategory } from '@/constants/records';
 import { usePreferenceActions } from '@/hooks/use-preference-actions';
 import { selectPreferences } from '@/lib/profile-entries';
@@ -55,17 +55,17 @@ type PreferenceRowProps = { preference: Preference; preferences: Preference[] };
 
 function PreferenceRow({ preference, preferences }: PreferenceRowProps): ReactNode {
   const { t } = useTranslation();
-  const { edit, copy, enlarge } = usePreferenceActions(preference, preferences);
+  const { openEditor, copyValue, enlargeValue } = usePreferenceActions(preference, preferences);
   return (
-    <EnlargeableRow label={preference.text} onEnlarge={enlarge}>
+    <EnlargeableRow label={preference.text} onEnlarge={enlargeValue}>
       <ListRow
         title={<AppText variant="title">{preference.text}</AppText>}
         numberOfLines={4}
         trailing={null}
         accessibilityLabel={preference.text}
         accessibilityHint={t('common.editHint')}
-        onPress={edit}
-        onCopy={copy}
+        onPress={openEditor}
+        onCopy={copyValue}
       />
     </EnlargeableRow>
   );

@@ -5,8 +5,8 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { pageStyles } from '@/components/layout/scroll-content';
-import { FinePrint } from '@/components/premium/fine-print';
 import { ScenarioRow } from '@/components/scenario-manager/scenario-row';
+import { FinePrint } from '@/components/ui/fine-print';
 import { ANIMATION_DURATION_MS, SPACING } from '@/constants/theme';
 import { useScenarioLayout } from '@/hooks/use-scenario-layout';
 import { playSelectionHaptic } from '@/services/device/haptics';

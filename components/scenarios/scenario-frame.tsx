@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/layout/query-content';
 import { Screen } from '@/components/layout/screen';
 import { IconButton } from '@/components/ui/icon-button';
-import { useProfileValues } from '@/hooks/use-profiles';
+import { useProfileValues } from '@/hooks/use-profile-entries';
 import type { ProfileValues } from '@/lib/profile-values';
 import { getScenarioTitle, type Scenario } from '@/lib/scenarios';
 import type { Profile } from '@/lib/schemas/profile';

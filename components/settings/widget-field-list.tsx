@@ -26,7 +26,7 @@ export function WidgetFieldList({
   // The selection at mount, so that a row does not move to another group when it is tapped.
   const [initialKeys] = useState(useAppData().settings.widgetFieldKeys);
   const mainKeys = WIDGET_FIELD_KEYS.filter(
-    (key) => measurements[key] ?? initialKeys.includes(key),
+    (key) => key in measurements || initialKeys.includes(key),
   );
   const otherKeys = WIDGET_FIELD_KEYS.filter((key) => !mainKeys.includes(key));
 

@@ -5,7 +5,8 @@ import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { TapeTicks } from '@/components/ui/tape-ticks';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
-import { EMPTY_WIDGET_VALUE, type WidgetContent } from '@/lib/widget-content';
+import { EMPTY_VALUE } from '@/lib/format/text';
+import type { WidgetContent } from '@/lib/widget-content';
 import { useTheme } from '@/providers/theme-provider';
 
 const WIDGET_SIZE = 158;
@@ -36,7 +37,7 @@ function WidgetRows({ rows, emptyHint }: WidgetContent): ReactNode {
   if (rows.length === 0) {
     return (
       <View style={styles.stackedRow}>
-        <WidgetText text={EMPTY_WIDGET_VALUE} style={styles.largeValue} />
+        <WidgetText text={EMPTY_VALUE} style={styles.largeValue} />
         <WidgetText text={emptyHint} lineCount={3} />
       </View>
     );

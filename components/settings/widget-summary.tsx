@@ -9,7 +9,7 @@ import { formatWidgetSelection, type WidgetContent } from '@/lib/widget-content'
 import { useTheme } from '@/providers/theme-provider';
 
 /** The summary does not scroll, so its text must leave room for the list under it. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_SUMMARY_FONT_SCALE = 1.2;
 
 export function WidgetSummary({ content }: { content: WidgetContent }): ReactNode {
   const { t } = useTranslation();
@@ -20,12 +20,12 @@ export function WidgetSummary({ content }: { content: WidgetContent }): ReactNod
       <View style={styles.text}>
         <AppText
           variant="heading"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}
           accessibilityLiveRegion="polite"
         >
           {formatWidgetSelection(content.rows.length, t)}
         </AppText>
-        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
           {t('settings.widget.visibility')}
         </AppText>
       </View>

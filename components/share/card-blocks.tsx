@@ -6,11 +6,9 @@ import { EstimateCard } from '@/components/estimates/estimate-card';
 import { AppText } from '@/components/ui/app-text';
 import { InsetPanel } from '@/components/ui/inset-panel';
 import { SPACING } from '@/constants/theme';
+import { addBullet, EMPTY_VALUE } from '@/lib/format/text';
 import type { LabelledText, Paragraph } from '@/lib/share/content';
 import type { TableLayout, TileLayout } from '@/lib/share/share-item';
-import { addBullet } from '@/lib/share/text';
-
-const EMPTY_CELL = '–';
 
 export function CardTiles({ tiles }: { tiles: (LabelledText & TileLayout)[] }): ReactNode {
   return (
@@ -48,7 +46,7 @@ export function CardTable({ table }: { table: LabelledText & TableLayout }): Rea
           </AppText>
           {table.rows.map(({ label, cells }) => (
             <AppText key={label} variant="heading" style={styles.cell}>
-              {cells[columnIndex] ?? EMPTY_CELL}
+              {cells[columnIndex] ?? EMPTY_VALUE}
             </AppText>
           ))}
         </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FIELDS } from '@/constants/fields';
 import type { StyleCategory } from '@/constants/records';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { useNewStyleRecord } from '@/hooks/use-new-record';
 import type { ShareTemplate } from '@/lib/share/templates';
 
 type EmptyTemplateProps = {
@@ -22,14 +22,14 @@ export function EmptyTemplate({
 }: EmptyTemplateProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkPremium = usePremiumGate();
+  const openNewRecord = useNewStyleRecord(profileId);
   const [firstKey] = template.fieldKeys;
 
   function openEditor(): void {
     if (firstKey) {
       navigation.navigate('FieldCategory', { category: FIELDS[firstKey].category });
-    } else if (checkPremium('styleRecords')) {
-      navigation.navigate('StyleRecordEditor', { profileId, category: styleCategory });
+    } else {
+      openNewRecord({ category: styleCategory });
     }
   }
 

@@ -35,7 +35,7 @@ export function PreviewStep({
   const { t } = useTranslation();
   const { isPremium } = useAppData().subscription;
   const { isAuthorized } = useAuthorization();
-  const checkPremium = usePremiumGate();
+  const requirePremium = usePremiumGate();
   const copyText = useCopy();
   const { shareText, shareImage } = useShareActions(() => onRequestMedium('text'));
   const cardRef = useRef<View>(null);
@@ -46,7 +46,7 @@ export function PreviewStep({
 
   function selectMedium(selectedMedium: ShareMedium): void {
     onRequestMedium(selectedMedium);
-    if (selectedMedium === 'image') checkPremium('imageCards');
+    if (selectedMedium === 'image') requirePremium('imageCards');
   }
 
   function shareCard(): void {

@@ -63,11 +63,11 @@ export function TemplateStep({
 function NewTemplateRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkPremium = usePremiumGate();
+  const requirePremium = usePremiumGate();
   const { isPremium } = useAppData().subscription;
 
   function openEditor(): void {
-    if (checkPremium('customTemplates')) navigation.navigate('TemplateEditor', {});
+    if (requirePremium('customTemplates')) navigation.navigate('TemplateEditor', {});
   }
 
   return (

@@ -9,6 +9,7 @@ import { InsetPanel } from '@/components/ui/inset-panel';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
+import { formatLabelledValue } from '@/lib/format/text';
 
 const MAX_LINE_COUNT = 6;
 
@@ -22,7 +23,7 @@ export function NextTimePanel({ profileId, label, text }: NextTimePanelProps): R
 
   return (
     <Touchable
-      aria-label={t('formats.labelledValue', { label, value: text })}
+      aria-label={formatLabelledValue(label, text, t)}
       accessibilityHint={t('styling.fullScreenHint')}
       onPress={() =>
         navigation.navigate('CounterCard', { profileId, title: label, items: [{ value: text }] })

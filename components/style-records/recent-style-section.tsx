@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleRecordRow } from '@/components/style-records/style-record-row';
 import { ErrorState } from '@/components/ui/error-state';
 import { RowGroup } from '@/components/ui/row-group';
-import { Section } from '@/components/ui/section';
 import { TextButton } from '@/components/ui/text-button';
-import { AddRow } from '@/components/values/add-row';
+import { EntrySection } from '@/components/values/entry-section';
 import type { StyleCategory } from '@/constants/records';
-import { useNewStyleRecord } from '@/hooks/use-new-style-record';
+import { useNewStyleRecord } from '@/hooks/use-new-record';
 import { useStyleRecords } from '@/hooks/use-style-records';
 
 const INITIAL_ROW_COUNT = 2;
@@ -28,7 +27,6 @@ export function RecentStyleSection({ profileId, categories }: RecentStyleSection
 
   const records = query.data;
   const subject = categories.every((category) => category === 'outfit') ? 'outfit' : 'look';
-  const addRecord = (): void => openNewRecord({ category: categories[0] });
 
   function showMoreRows(): void {
     setRowCount(rowCount + ROW_COUNT_STEP);
@@ -36,27 +34,14 @@ export function RecentStyleSection({ profileId, categories }: RecentStyleSection
   }
 
   return (
-    <Section
+    <EntrySection
       title={t(`styling.recent.${subject}.title`)}
-      trailing={
-        records.length > 0 && (
-          <TextButton
-            icon="plus"
-            label={t('common.add')}
-            accessibilityLabel={t('common.addNamed', { name: t(`styling.recent.${subject}.name`) })}
-            onPress={addRecord}
-          />
-        )
-      }
+      entryName={t(`styling.recent.${subject}.name`)}
+      example={t('styling.recent.addCaption')}
+      isEmpty={records.length === 0}
+      onAdd={() => openNewRecord({ category: categories[0] })}
     >
       <RowGroup>
-        {records.length === 0 && (
-          <AddRow
-            label={t(`styling.recent.${subject}.name`)}
-            caption={t('styling.recent.addCaption')}
-            onPress={addRecord}
-          />
-        )}
         {records.slice(0, rowCount).map((record) => (
           <StyleRecordRow key={record.id} record={record} />
         ))}
@@ -68,6 +53,6 @@ export function RecentStyleSection({ profileId, categories }: RecentStyleSection
           />
         )}
       </RowGroup>
-    </Section>
+    </EntrySection>
   );
 }

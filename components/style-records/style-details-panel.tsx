@@ -8,6 +8,7 @@ import { InsetPanel } from '@/components/ui/inset-panel';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
+import { formatLabelledValue } from '@/lib/format/text';
 import type { StyleRecord } from '@/lib/schemas/style-record';
 
 const DETAIL_NAMES = ['shop', 'stylist', 'colourCode'] as const;
@@ -24,7 +25,7 @@ export function StyleDetailsPanel({ record }: { record: StyleRecord }): ReactNod
   });
   if (items.length === 0) return null;
 
-  const summary = items.map((item) => t('formats.labelledValue', item)).join('\n');
+  const summary = items.map(({ label, value }) => formatLabelledValue(label, value, t)).join('\n');
   const title = t(`common.recordTypes.${record.category}`);
 
   return (

@@ -26,7 +26,7 @@ export function StyleRecordRow({ record }: { record: StyleRecord }): ReactNode {
       caption={caption}
       numberOfLines={2}
       trailing={satisfaction === null ? undefined : <StarRating satisfaction={satisfaction} />}
-      accessibilityLabel={joinList([title, caption, ...ratingLabels], format)}
+      accessibilityLabel={joinList([title, caption, ...ratingLabels], t)}
       accessibilityHint={t('common.editHint')}
       onPress={() => navigation.navigate('StyleRecordEditor', { profileId, recordId: id })}
     />

@@ -9,7 +9,7 @@ import { RADII, SIZES, SPACING, type Theme } from '@/constants/theme';
 import { getForegroundColor, type ForegroundColor } from '@/lib/theme-color';
 import { useTheme } from '@/providers/theme-provider';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'onHero';
 
 type ButtonProps = {
   label: string;
@@ -58,6 +58,8 @@ function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant): Butt
       return { backgroundColor: colors.accent, borderColor: colors.accent, foreground: 'onAccent' };
     case 'secondary':
       return { backgroundColor: colors.surface, borderColor: colors.border, foreground: 'text' };
+    case 'onHero':
+      return { backgroundColor: colors.onHero, borderColor: colors.onHero, foreground: 'hero' };
     case 'destructive':
       return {
         backgroundColor: tones.red.background,

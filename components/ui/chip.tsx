@@ -14,17 +14,9 @@ type ChipProps = {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   icon?: IconName;
-  accessibilityLabel?: string;
 };
 
-export function Chip({
-  label,
-  onPress,
-  role = 'button',
-  isSelected,
-  icon,
-  accessibilityLabel = label,
-}: ChipProps): ReactNode {
+export function Chip({ label, onPress, role = 'button', isSelected, icon }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const surfaceColors = isSelected
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -34,7 +26,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={isSelected}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       onPress={onPress}
       style={styles.target}
     >

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
-import { SPACING } from '@/constants/theme';
+import { EnlargeableRow } from '@/components/values/enlargeable-row';
 import { useFormat } from '@/providers/format-provider';
 
 type ValueRowProps = {
@@ -49,27 +48,6 @@ export function ValueRow({
   );
 }
 
-type EnlargeableRowProps = { label: string; onEnlarge: () => void; children: ReactNode };
-
-/** Puts the button that opens the full-screen card beside a row. */
-export function EnlargeableRow({ label, onEnlarge, children }: EnlargeableRowProps): ReactNode {
-  const { t } = useFormat();
-  return (
-    <View style={styles.row}>
-      <View style={styles.content}>{children}</View>
-      <IconButton
-        icon="arrow-expand"
-        color="secondaryText"
-        size={18}
-        accessibilityLabel={t('counter.showNamed', { name: label })}
-        onPress={onEnlarge}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  content: { flex: 1 },
   value: { textAlign: 'right' },
 });

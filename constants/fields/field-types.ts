@@ -1,4 +1,4 @@
-import type { PreferenceCategory } from '@/constants/records';
+import type { LensType, PreferenceCategory } from '@/constants/records';
 import type { SizeCategory, SizeSystem } from '@/constants/sizes';
 
 export const FIELD_CATEGORIES = [
@@ -49,6 +49,7 @@ export type SizeField = BaseField & {
 /** A prescription number. Its unit is fixed and is never converted. */
 export type OpticalField = BaseField & {
   valueType: 'optical';
+  lensType: LensType;
   unit: 'dioptre' | 'degree' | 'mm';
   min: number;
   max: number;
@@ -61,7 +62,7 @@ export type MeasurementField = LengthField | SizeField | OpticalField | TextFiel
 
 export type DetailField = BaseField & {
   valueType: 'detail';
-  inputType: 'text' | 'multiline' | 'phone' | 'date' | 'bloodType';
+  inputType: 'text' | 'multiline' | 'date' | 'bloodType';
   /** A profile can hold several values, each with its own label. */
   isRepeatable?: boolean;
 };

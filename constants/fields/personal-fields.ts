@@ -7,7 +7,7 @@ const PREFERENCE = { valueType: 'preference', category: 'food', appliesTo: 'all'
 
 export const DETAIL_FIELDS: Record<DetailKey, DetailField> = {
   name: { ...DETAIL, inputType: 'text', isSensitive: true, appliesTo: 'all' },
-  phone: { ...DETAIL, inputType: 'phone', isSensitive: true },
+  phone: { ...DETAIL, inputType: 'text', isSensitive: true },
   address: { ...DETAIL, inputType: 'multiline', isSensitive: true },
   birthday: { ...DETAIL, inputType: 'date', isSensitive: true, appliesTo: 'all' },
   bloodType: { ...DETAIL, category: 'travel', inputType: 'bloodType' },

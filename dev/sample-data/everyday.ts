@@ -56,7 +56,7 @@ const DOCUMENTS: DocumentInput[] = [
   { label: 'Driving licence', last4: '0042', expiresAt: getDateDaysAgo(-900) },
 ];
 
-/** One person's notebook, within the free limits. */
+/** One person's user data, within the free limits. */
 export async function seedEverydayData(context: ServiceContext): Promise<void> {
   const { db } = context;
   const target = { profileId: SELF_PROFILE_ID };

@@ -1,4 +1,5 @@
-import { RECORD_LISTS, type BackupDocument, type RecordList } from '@/lib/backup/backup-schema';
+import { RECORD_LISTS, type RecordList } from '@/constants/records';
+import type { BackupDocument } from '@/lib/backup/backup-schema';
 import { isMapping } from '@/lib/backup/mapping-schema';
 
 /** In display order. */

@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import { backup } from '@/constants/locales/en/backup';
 import type { BackupIssue } from '@/lib/backup/backup-error';
 import { isMapping } from '@/lib/backup/mapping-schema';
+import { joinList } from '@/lib/format/text';
 import { hasKey } from '@/lib/object-keys';
 import { createErrorMap } from '@/lib/schemas/issues';
 
@@ -20,7 +21,7 @@ export function createBackupErrorMap(t: TFunction): z.core.$ZodErrorMap {
     if (typeof rule === 'string' && hasKey(backup.rules, rule)) return t(`backup.rules.${rule}`);
     if (issue.code === 'invalid_format') return t('backup.rules.invalidTimestamp');
     if (issue.code === 'invalid_value' && issue.values.length <= MAX_LISTED_OPTION_COUNT) {
-      return t('backup.import.options', { values: issue.values.join(t('formats.listSeparator')) });
+      return t('backup.import.options', { values: joinList(issue.values.map(String), t) });
     }
     return getEditorMessage(issue);
   };

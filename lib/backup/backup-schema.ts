@@ -20,17 +20,6 @@ import { settingsSchema } from '@/lib/schemas/settings';
 import { customTemplateSchema } from '@/lib/schemas/share-template';
 import { styleRecordSchema } from '@/lib/schemas/style-record';
 
-/** The keys of a profile that hold its records. Each is also the name of a table. */
-export const RECORD_LISTS = [
-  'measurements',
-  'preferences',
-  'details',
-  'documents',
-  'brandRecords',
-  'styleRecords',
-] as const;
-export type RecordList = (typeof RECORD_LISTS)[number];
-
 // Other tools write "2027-01-31 09:30:00+0100". Rows sort by the text of their timestamp, so the
 // output has one precision and one zone.
 const timestampSchema = z

@@ -1,10 +1,10 @@
 import type * as z from 'zod';
 
-import { DETAIL_FIELDS, type FieldKey } from '@/constants/fields';
+import { DETAIL_FIELDS, OPTICAL_FIELDS, type FieldKey } from '@/constants/fields';
 import type { ProfileKind } from '@/constants/records';
 import { reportRule } from '@/lib/backup/mapping-schema';
 import { getPreferenceFieldKey, isFieldApplicable, isOpticalKey } from '@/lib/fields';
-import { PAIRED_KEYS } from '@/lib/prescription-form';
+import { PAIRED_KEYS } from '@/lib/prescription';
 import type { DetailFields } from '@/lib/schemas/detail';
 import type { MeasurementFields } from '@/lib/schemas/measurement';
 import type { PreferenceFields } from '@/lib/schemas/preference';
@@ -67,10 +67,12 @@ function checkCylinderAxes(
   context: z.RefinementCtx,
 ): void {
   measurements.forEach(({ fieldKey, value, measuredAt }, index) => {
-    const pairedKey = isOpticalKey(fieldKey) && PAIRED_KEYS[fieldKey];
+    if (!isOpticalKey(fieldKey)) return;
+    const pairedKey = PAIRED_KEYS[fieldKey];
     if (!pairedKey || fieldDays.has(`${pairedKey} ${measuredAt}`)) return;
     const path = ['measurements', index, 'value'];
-    if (fieldKey.startsWith('axis')) reportRule(context, 'axisWithoutCylinder', path);
+    if (OPTICAL_FIELDS[fieldKey].unit === 'degree')
+      reportRule(context, 'axisWithoutCylinder', path);
     else if (value !== 0) reportRule(context, 'cylinderWithoutAxis', path);
   });
 }

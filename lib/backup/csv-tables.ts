@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type { backup } from '@/constants/locales/en/backup';
-import type { BackupProfile, RecordList } from '@/lib/backup/backup-schema';
+import type { RecordList } from '@/constants/records';
+import type { BackupProfile } from '@/lib/backup/backup-schema';
 import { getFieldLabel } from '@/lib/format/labels';
 
 type Cell = string | number | null;

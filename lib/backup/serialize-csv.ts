@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 
-import type { BackupProfile, RecordList } from '@/lib/backup/backup-schema';
+import type { RecordList } from '@/constants/records';
+import type { BackupProfile } from '@/lib/backup/backup-schema';
 import { CSV_TABLES, toTextCell } from '@/lib/backup/csv-tables';
 import { getProfileName } from '@/lib/format/labels';
 

@@ -5,6 +5,7 @@ import type { Expiry } from '@/lib/document-expiry';
 import { formatDate } from '@/lib/format/dates';
 import type { FormatContext } from '@/lib/format/format-context';
 import { getFieldLabel } from '@/lib/format/labels';
+import { formatLabelledValue, joinCaption } from '@/lib/format/text';
 import { MASK, maskText } from '@/lib/masking';
 import type { DetailFields } from '@/lib/schemas/detail';
 import type { DocumentFields } from '@/lib/schemas/document';
@@ -28,10 +29,7 @@ export function formatMaskedDetail(detail: DetailFields, format: FormatContext):
 export function formatDetailList(details: DetailFields[], format: FormatContext): string {
   return details
     .map((detail) =>
-      format.t('formats.labelledValue', {
-        label: getDetailLabel(detail, format.t),
-        value: formatDetail(detail, format),
-      }),
+      formatLabelledValue(getDetailLabel(detail, format.t), formatDetail(detail, format), format.t),
     )
     .join('\n');
 }
@@ -45,11 +43,16 @@ export function formatExpiry({ status, daysLeft }: Expiry, t: TFunction): string
   return daysLeft === 0 ? t('common.expiresToday') : t('common.daysLeft', { count: daysLeft });
 }
 
-const MAX_EXCERPT_LENGTH = 60;
+export function formatExpiryDate({ expiresAt }: DocumentFields, format: FormatContext): string {
+  const dateKey = expiresAt < format.today ? 'expiredOn' : 'expiresOn';
+  return format.t(`profileData.documents.${dateKey}`, { date: formatDate(expiresAt, format) });
+}
 
-/** Names an entry in a question, where a text of 4,000 characters would not fit. */
-export function formatExcerpt(text: string): string {
-  const characters = [...text];
-  if (characters.length <= MAX_EXCERPT_LENGTH) return text;
-  return `${characters.slice(0, MAX_EXCERPT_LENGTH).join('').trimEnd()}…`;
+/** The text that a long press copies. */
+export function formatDocument(document: DocumentFields, format: FormatContext): string {
+  return joinCaption([
+    document.label,
+    formatDocumentNumber(document),
+    formatExpiryDate(document, format),
+  ]);
 }

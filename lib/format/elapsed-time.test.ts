@@ -1,5 +1,5 @@
 import { formatElapsedTime } from '@/lib/format/elapsed-time';
-import { createFormatContext } from '@/tests/test-context';
+import { createFormatContext } from '@/tests/support/test-context';
 
 test.each([
   ['2027-01-11', null],

@@ -16,7 +16,7 @@ export function formatEntryLabel(
     caption ?? '',
     ...notes,
   ];
-  return joinList(parts.filter(Boolean), format);
+  return joinList(parts.filter(Boolean), format.t);
 }
 
 function formatAccessory(accessory: EntryAccessory, { t, today }: FormatContext): string {

@@ -3,18 +3,19 @@ import {
   RECORD_TYPE_APPEARANCES,
   type Appearance,
 } from '@/constants/appearance';
-import { FIELDS, type FieldKey, type MeasurementKey } from '@/constants/fields';
+import { FIELDS, type FieldKey } from '@/constants/fields';
+import type { LensType } from '@/constants/records';
 import type { EntrySummary } from '@/lib/entry-summary';
 import { formatBrandRecord } from '@/lib/format/brand-records';
 import { formatDate } from '@/lib/format/dates';
-import { formatDocumentNumber } from '@/lib/format/details';
+import { formatDocument, formatDocumentNumber } from '@/lib/format/details';
 import type { FormatContext } from '@/lib/format/format-context';
 import { getValueLabel } from '@/lib/format/labels';
 import { formatMeasurement } from '@/lib/format/measurements';
 import { formatBrandSize } from '@/lib/format/sizes';
 import { joinCaption } from '@/lib/format/text';
 import { MASK } from '@/lib/masking';
-import type { LensType } from '@/lib/optical';
+import { EYES, LENS_PARAMETERS, type Eye } from '@/lib/prescription';
 import type { BrandRecord } from '@/lib/schemas/brand-record';
 import type { DocumentRecord } from '@/lib/schemas/document';
 import type { Measurement } from '@/lib/schemas/measurement';
@@ -82,6 +83,7 @@ export function summarizeDocument(document: DocumentRecord, format: FormatContex
     title: document.label,
     caption: joinCaption([formatDocumentNumber(document), formatDate(document.expiresAt, format)]),
     accessory: { kind: 'expiry', document },
+    clipboard: { text: formatDocument(document, format), isSensitive: true },
   };
 }
 
@@ -92,15 +94,12 @@ export function summarizePrescription(
   format: FormatContext,
 ): EntrySummary {
   const { t } = format;
-  const formatPower = (key: MeasurementKey, eye: 'right' | 'left'): string | undefined => {
-    const power = measurements.find(({ fieldKey }) => fieldKey === key);
+  const [powerKeys] = LENS_PARAMETERS[lensType];
+  const formatPower = (eye: Eye): string | undefined => {
+    const power = measurements.find(({ fieldKey }) => fieldKey === powerKeys[eye]);
     return power && t(`timeline.${eye}Power`, { power: formatMeasurement(power, format).text });
   };
-  const prefix = lensType === 'glasses' ? 'sphere' : 'contactPower';
-  const powers = joinCaption([
-    formatPower(`${prefix}Right`, 'right'),
-    formatPower(`${prefix}Left`, 'left'),
-  ]);
+  const powers = joinCaption(EYES.map(formatPower));
 
   return {
     id: lensType,

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { SIZE_FIELDS, type FieldKey } from '@/constants/fields';
+import { SIZE_FIELDS, type FieldKey, type SizeKey } from '@/constants/fields';
 import { isSizeKey } from '@/lib/fields';
 import type { Profile } from '@/lib/schemas/profile';
 
@@ -19,6 +19,10 @@ export function getValueLabel(key: FieldKey, t: TFunction): string {
   return isSizeKey(key)
     ? t(`sizes.categories.${SIZE_FIELDS[key].sizeCategory}`)
     : getFieldLabel(key, t);
+}
+
+export function getSystemLabel(sizeKey: SizeKey, t: TFunction): string {
+  return t(`sizes.systems.${SIZE_FIELDS[sizeKey].system}`);
 }
 
 export function getProfileName(

@@ -1,5 +1,5 @@
 import { formatLength, formatLengthChange } from '@/lib/format/lengths';
-import { createFormatContext } from '@/tests/test-context';
+import { createFormatContext } from '@/tests/support/test-context';
 
 test.each([
   ['height', 182.5, 'cm', 'in', '6′ 0″'],

@@ -2,7 +2,7 @@ import type { OpticalKey } from '@/constants/fields';
 import { formatDate } from '@/lib/format/dates';
 import type { FormatContext } from '@/lib/format/format-context';
 import { formatMeasurement } from '@/lib/format/measurements';
-import { joinCaption } from '@/lib/format/text';
+import { formatLabelledValue, joinCaption } from '@/lib/format/text';
 import {
   DISTANCE_PARAMETER,
   EYES,
@@ -42,7 +42,7 @@ export function formatPrescriptionLines(
       ),
     );
     const label = t(`profileData.prescription.eyeCodes.${eye}`);
-    return value === '' ? null : t('formats.labelledValue', { label, value });
+    return value === '' ? null : formatLabelledValue(label, value, t);
   });
   const distanceLine = formatValue(
     t('profileData.prescription.codes.distance'),

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { SizeSystem, SizingGroup } from '@/constants/sizes';
 import type { BrandRecordFields } from '@/lib/schemas/brand-record';
+import { isRegionalSystem } from '@/lib/size-scale';
 
 export type Size = {
   system: SizeSystem | null;
@@ -29,7 +30,7 @@ export function formatSize(
   t: TFunction,
   style: SizeStyle = 'long',
 ): string {
-  if (system === null || system === 'letter' || system === 'jeans') return sizeLabel;
+  if (!isRegionalSystem(system)) return sizeLabel;
   const labelWithoutSystem = sizeLabel.replace(new RegExp(`^${system}\\s*(?=\\d)`, 'i'), '');
   return `${formatSizeScale({ system, sizingGroup }, t, style)} ${labelWithoutSystem}`;
 }

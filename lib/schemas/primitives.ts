@@ -13,7 +13,7 @@ export type StoredRecord = { id: string; profileId: string; createdAt: string };
 
 type OptionalSchema<Output, Input> = z.ZodDefault<z.ZodNullable<z.ZodType<Output, Input>>>;
 
-export function createTextSchema(maxLength: number): z.ZodString {
+function createTextSchema(maxLength: number): z.ZodString {
   // SQLite on iOS truncates a bound string at the first NUL.
   return z
     .string()
@@ -46,7 +46,7 @@ export const calendarDateSchema = z
   .min(1, { abort: true })
   .refine(isCalendarDate, withMessage('invalidDate'));
 
-const PHOTO_NAME_PATTERN = /^[\w-]{1,64}\.jpg$/;
+export const PHOTO_NAME_PATTERN = /^[\w-]{1,64}\.jpg$/;
 
 export const photoNamesSchema = z
   .array(

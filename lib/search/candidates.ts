@@ -20,7 +20,7 @@ import {
 import type { FormatContext } from '@/lib/format/format-context';
 import { getFieldLabel } from '@/lib/format/labels';
 import { formatMaskedMeasurement } from '@/lib/format/measurements';
-import { joinCaption } from '@/lib/format/text';
+import { formatLabelledValue, joinCaption } from '@/lib/format/text';
 import { getLensType } from '@/lib/optical';
 import type { ProfileValues } from '@/lib/profile-values';
 import type { Detail } from '@/lib/schemas/detail';
@@ -41,12 +41,12 @@ export function listSearchCandidates(
   return listProfileFieldChoices(profileKind, values, format).map((choice) => [
     ...listValueCandidates(choice, values, format),
     ...[...new Set([choice.defaultKey, ...choice.fieldKeys])]
-      .filter((key) => !hasValue(key, values))
+      .filter((key) => !hasFieldValue(key, values))
       .map((key) => toEmptyFieldCandidate(key, choice, values, format)),
   ]);
 }
 
-function hasValue(key: FieldKey, values: ProfileValues): boolean {
+function hasFieldValue(key: FieldKey, values: ProfileValues): boolean {
   if (isMeasurementKey(key)) return key in values.measurements;
   if (key === 'docExpiry') return values.documents.length > 0;
   return (
@@ -115,10 +115,11 @@ function listPrescriptionCandidates(
 
   const summary = summarizePrescription(getLensType(key), measurements, format);
   const notes = measurements.map((measurement) =>
-    t('formats.labelledValue', {
-      label: getFieldLabel(measurement.fieldKey, t),
-      value: formatMaskedMeasurement(measurement, format),
-    }),
+    formatLabelledValue(
+      getFieldLabel(measurement.fieldKey, t),
+      formatMaskedMeasurement(measurement, format),
+      t,
+    ),
   );
   const searchText = buildFieldSearchText(key, [summary.title, ...notes], t);
   return [{ group: 'measurements', summary: { ...summary, notes }, searchText }];

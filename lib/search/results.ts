@@ -2,7 +2,7 @@ import type { EntrySummary } from '@/lib/entry-summary';
 import { formatDate } from '@/lib/format/dates';
 import { summarizeBrandRecord, summarizeStyleRecord } from '@/lib/format/entry-summaries';
 import type { FormatContext } from '@/lib/format/format-context';
-import { joinCaption } from '@/lib/format/text';
+import { formatLabelledValue, joinCaption } from '@/lib/format/text';
 import type { BrandRecord } from '@/lib/schemas/brand-record';
 import type { StyleRecord } from '@/lib/schemas/style-record';
 import type { SearchCandidate } from '@/lib/search/candidates';
@@ -91,10 +91,7 @@ function summarizeBrandMatch(record: BrandRecord, format: FormatContext): EntryS
     title: itemName === null ? brand : `${brand} ${itemName}`,
     caption: joinCaption([t(`brands.fits.${fit}`), formatDate(record.recordDate, format, 'month')]),
     notes: [
-      t('formats.labelledValue', {
-        label: t('brands.editor.type'),
-        value: t(`common.recordTypes.${itemType}`),
-      }),
+      formatLabelledValue(t('brands.editor.type'), t(`common.recordTypes.${itemType}`), t),
       suggestedNextSize && t('brands.nextTime', { size: suggestedNextSize }),
       cutTendency && t(`brands.cuts.${cutTendency}`),
       note,
@@ -104,15 +101,15 @@ function summarizeBrandMatch(record: BrandRecord, format: FormatContext): EntryS
 
 function summarizeStyleMatch(record: StyleRecord, format: FormatContext): EntrySummary {
   const { t } = format;
-  const formatLabelledValue = (label: string, value: string | null): string | null =>
-    value && t('formats.labelledValue', { label, value });
+  const formatNote = (label: string, value: string | null): string | null =>
+    value && formatLabelledValue(label, value, t);
   return {
     ...summarizeStyleRecord(record, format),
     caption: joinCaption([record.shop, formatDate(record.date, format)]),
     notes: [
-      formatLabelledValue(t('styling.fields.stylist'), record.stylist),
-      formatLabelledValue(t('styling.fields.colourCode'), record.colourCode),
-      formatLabelledValue(t('styling.nextTime'), record.nextTimeChange),
+      formatNote(t('styling.fields.stylist'), record.stylist),
+      formatNote(t('styling.fields.colourCode'), record.colourCode),
+      formatNote(t('styling.nextTime'), record.nextTimeChange),
       record.note,
     ].filter((text) => text !== null),
   };

@@ -2,7 +2,7 @@ import { BUILT_IN_TEMPLATE_IDS } from '@/constants/share-templates';
 import { FIELD_KEYS } from '@/lib/fields';
 import { getItemSection } from '@/lib/share/checklist';
 import { isItemSelected, isItemSensitive } from '@/lib/share/share-item';
-import { buildFixtureChecklist, type ShareFixture } from '@/tests/share-fixtures';
+import { buildFixtureChecklist, type ShareFixture } from '@/tests/support/share-fixtures';
 
 const SENSITIVE_VALUES: Omit<ShareFixture, 'template'> = {
   profile: { displayName: 'Mia' },

@@ -5,7 +5,7 @@ import {
   buildFixtureChecklist,
   CUSTOM_TEMPLATE_NAME,
   type ShareFixture,
-} from '@/tests/share-fixtures';
+} from '@/tests/support/share-fixtures';
 
 const NAMED_CHILD: ShareFixture = {
   template: ['footLength', 'name'],
@@ -64,7 +64,7 @@ test.each<[string, ShareFixture, string | RegExp]>([
         { fieldKey: 'sphereLeft', value: 0 },
       ],
     },
-    'Glasses prescription:\nRight: SPH −2.25, CYL −0.50, AXIS 175°\nLeft: SPH 0.00\nMeasured 3 Nov 2026',
+    'Glasses prescription:\nRight: SPH −2.25, CYL −0.50, AXIS 175°\nLeft: SPH 0.00\nPrescribed 3 Nov 2026',
   ],
   [
     'the size noted for a brand',

@@ -70,7 +70,7 @@ function createEstimateItem(
     fieldKeys,
     label: t(`sizes.categories.${category}`),
     caption: t('estimates.badge'),
-    text: t('estimates.markedSize', { size: joinList(sizes, format) }),
+    text: t('estimates.markedSize', { size: joinList(sizes, format.t) }),
     maskedText: estimates.some(({ sensitiveKeys }) => sensitiveKeys.length > 0) ? MASK : undefined,
     isOptional: fieldKeys.some((key) => measurements[key]),
     layout: { kind: 'estimate' },

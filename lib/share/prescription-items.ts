@@ -1,35 +1,20 @@
 import type { MeasurementKey, OpticalKey } from '@/constants/fields';
-import { formatDate } from '@/lib/format/dates';
+import { LENS_TYPES } from '@/constants/records';
 import type { FormatContext } from '@/lib/format/format-context';
 import { formatMeasurement } from '@/lib/format/measurements';
-import { joinList } from '@/lib/format/text';
+import { formatPrescriptionDate } from '@/lib/format/prescriptions';
+import { formatLabelledValue, joinList } from '@/lib/format/text';
 import { MASK } from '@/lib/masking';
-import { getKeys } from '@/lib/object-keys';
-import type { LensType } from '@/lib/optical';
+import {
+  EYES,
+  findCurrentPrescription,
+  LENS_PARAMETERS,
+  type LensParameter,
+} from '@/lib/prescription';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
 import type { FieldItem, TableLayout } from '@/lib/share/share-item';
 
-const EYES = ['right', 'left'] as const;
-
-type Column = Record<(typeof EYES)[number], OpticalKey> & {
-  name: 'sphere' | 'cylinder' | 'axis' | 'add' | 'power' | 'baseCurve' | 'diameter';
-};
-
-const COLUMNS: Record<LensType, Column[]> = {
-  glasses: [
-    { name: 'sphere', right: 'sphereRight', left: 'sphereLeft' },
-    { name: 'cylinder', right: 'cylinderRight', left: 'cylinderLeft' },
-    { name: 'axis', right: 'axisRight', left: 'axisLeft' },
-    { name: 'add', right: 'addRight', left: 'addLeft' },
-  ],
-  contacts: [
-    { name: 'power', right: 'contactPowerRight', left: 'contactPowerLeft' },
-    { name: 'baseCurve', right: 'contactBaseCurveRight', left: 'contactBaseCurveLeft' },
-    { name: 'diameter', right: 'contactDiameterRight', left: 'contactDiameterLeft' },
-  ],
-};
-
-export const PRESCRIPTION_TABLE_KEYS: MeasurementKey[] = Object.values(COLUMNS)
+export const PRESCRIPTION_TABLE_KEYS: MeasurementKey[] = Object.values(LENS_PARAMETERS)
   .flat()
   .flatMap(getColumnKeys);
 
@@ -38,16 +23,15 @@ export function listPrescriptionItems(
   measurements: CurrentMeasurements,
   format: FormatContext,
 ): FieldItem[] {
-  return getKeys(COLUMNS).flatMap((lensType) => {
-    const fieldKeys = COLUMNS[lensType].flatMap(getColumnKeys);
-    const dates = fieldKeys.flatMap((key) => measurements[key]?.measuredAt ?? []);
-    const latestDate = dates.sort().at(-1);
-    if (latestDate === undefined) return [];
+  return LENS_TYPES.flatMap((lensType) => {
+    const fieldKeys = LENS_PARAMETERS[lensType].flatMap(getColumnKeys);
+    const prescription = findCurrentPrescription(measurements, lensType);
+    if (!prescription || !fieldKeys.some((key) => key in measurements)) return [];
 
     const table: TableLayout = {
       kind: 'table',
-      caption: format.t('measurements.measuredOnDate', { date: formatDate(latestDate, format) }),
-      ...buildGrid(COLUMNS[lensType], measurements, format),
+      caption: formatPrescriptionDate(prescription, format),
+      ...buildGrid(LENS_PARAMETERS[lensType], measurements, format),
     };
     return {
       id: `prescription:${lensType}`,
@@ -60,13 +44,13 @@ export function listPrescriptionItems(
   });
 }
 
-function getColumnKeys({ right, left }: Column): OpticalKey[] {
+function getColumnKeys({ right, left }: LensParameter): OpticalKey[] {
   return [right, left];
 }
 
 /** Leaves out each column and each eye that has no value. */
 function buildGrid(
-  allColumns: Column[],
+  allColumns: LensParameter[],
   measurements: CurrentMeasurements,
   format: FormatContext,
 ): Pick<TableLayout, 'columns' | 'rows'> {
@@ -79,7 +63,7 @@ function buildGrid(
     }),
   }));
   return {
-    columns: columns.map(({ name }) => format.t(`share.prescription.columns.${name}`)),
+    columns: columns.map(({ name }) => format.t(`profileData.prescription.codes.${name}`)),
     rows: rows.filter(({ cells }) => cells.some((cell) => cell !== null)),
   };
 }
@@ -90,7 +74,7 @@ function formatTable({ caption, columns, rows }: TableLayout, format: FormatCont
     const values = cells.flatMap((value, index) =>
       value === null ? [] : t('share.prescription.cell', { column: columns[index], value }),
     );
-    return t('formats.labelledValue', { label, value: joinList(values, format) });
+    return formatLabelledValue(label, joinList(values, t), t);
   });
   return [...lines, caption].join('\n');
 }

@@ -12,6 +12,7 @@ import {
 } from '@/constants/share-templates';
 import { listFieldChoices } from '@/lib/field-choices';
 import { getSizeKeys, isFieldApplicable } from '@/lib/fields';
+import { joinList } from '@/lib/format/text';
 import { getScenarioStyleCategories, type Scenario } from '@/lib/scenarios';
 import type { CustomTemplate } from '@/lib/schemas/share-template';
 
@@ -62,10 +63,10 @@ export function getTemplateTitle(template: ShareTemplate, t: TFunction): string 
 
 export function getTemplateCaption(template: ShareTemplate, t: TFunction): string {
   if (template.builtIn) return t(`share.templates.captions.${template.id}`);
-  return FIELD_CATEGORIES.flatMap((category) => listFieldChoices(category, t))
+  const labels = FIELD_CATEGORIES.flatMap((category) => listFieldChoices(category, t))
     .filter(({ fieldKeys }) => fieldKeys.some((key) => template.fieldKeys.includes(key)))
-    .map(({ label }) => label)
-    .join(t('formats.listSeparator'));
+    .map(({ label }) => label);
+  return joinList(labels, t);
 }
 
 function createBuiltInTemplate(id: BuiltInTemplateId): ShareTemplate {

@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
 
+import { addBullet, formatLabelledValue } from '@/lib/format/text';
 import type { LabelledText, ShareContent } from '@/lib/share/content';
 
 /** Plain text for any messaging app: blocks with a blank line between them. */
 export function formatShareText(content: ShareContent, t: TFunction): string {
   const { title, subtitle, tables, tiles, paragraphs, estimates, brandSizes } = content;
-  const formatEntry = ({ label, text }: LabelledText): string => formatValue(label, text, t);
+  const formatEntry = ({ label, text }: LabelledText): string =>
+    formatLabelledValue(label, text, t);
 
   return [
     [title, subtitle],
@@ -20,18 +22,10 @@ export function formatShareText(content: ShareContent, t: TFunction): string {
     .join('\n\n');
 }
 
-export function addBullet(text: string): string {
-  return `• ${text}`;
-}
-
-function formatValue(label: string, value: string, t: TFunction): string {
-  return t('formats.labelledValue', { label, value });
-}
-
 function formatValues(label: string, values: string[], t: TFunction): string[] {
   return values.length > 1
     ? formatList(label, values, t)
-    : values.map((value) => formatValue(label, value, t));
+    : values.map((value) => formatLabelledValue(label, value, t));
 }
 
 function formatList(label: string, values: string[], t: TFunction): string[] {

@@ -42,17 +42,17 @@ function findLabelAfterRoundTrip({ lookup }: SizeChart, label: string): string |
 describe.each(CHARTS)('$category $system chart for group $sizingGroup', (chart) => {
   const { labels, inputKeys, findSize } = chart.lookup;
 
-  it('has a size field', () => {
+  test('has a size field', () => {
     expect(findSizeKey(chart.category, chart.system)).toBeDefined();
   });
 
-  it('maps every label to lengths that give the same label', () => {
+  test('maps every label to lengths that give the same label', () => {
     // A GB/T label stands for one girth, and its body-type letter needs two.
     const expected = labels.map((label) => (chart.id === 'gbt1335' ? label.slice(0, -1) : label));
     expect(labels.map((label) => findLabelAfterRoundTrip(chart, label))).toEqual(expected);
   });
 
-  it.each([0, 3000])('has no size when every length is %i mm', (lengthMm) => {
+  test.each([0, 3000])('has no size when every length is %i mm', (lengthMm) => {
     expect(findSize(Object.fromEntries(inputKeys.map((key) => [key, lengthMm])))).toBeNull();
   });
 });
@@ -60,7 +60,7 @@ describe.each(CHARTS)('$category $system chart for group $sizingGroup', (chart) 
 describe.each(CHARTS.filter((chart) => chart.id !== 'gbt1335' && chart.id !== 'bra'))(
   '$category $system scale for group $sizingGroup',
   ({ lookup }) => {
-    it.each(lookup.inputKeys)('never gives a smaller size for a larger %s', (key) => {
+    test.each(lookup.inputKeys)('never gives a smaller size for a larger %s', (key) => {
       const { minMm, maxMm } = LENGTH_FIELDS[key];
       const lengthArbitrary = fc.integer({ min: minMm, max: maxMm });
       const property = fc.property(fc.array(lengthArbitrary, { minLength: 20 }), (lengthsMm) => {
@@ -76,7 +76,7 @@ describe.each(CHARTS.filter((chart) => chart.id !== 'gbt1335' && chart.id !== 'b
 );
 
 describe('any estimate', () => {
-  it('is reproduced from its inputKeys alone', () => {
+  test('is reproduced from its inputKeys alone', () => {
     const property = fc.property(lengthsArbitrary, groupArbitrary, (lengthsMm, group) => {
       for (const estimate of estimateSizes(lengthsMm, group)) {
         const inputs = Object.entries(lengthsMm).filter(([key]) =>
@@ -88,7 +88,7 @@ describe('any estimate', () => {
     fc.assert(property, PARAMETERS);
   });
 
-  it('made without a group holds for both adult groups', () => {
+  test('made without a group holds for both adult groups', () => {
     const property = fc.property(lengthsArbitrary, (lengthsMm) => {
       const expected: unknown = expect.arrayContaining(estimateSizes(lengthsMm, null));
       expect(estimateSizes(lengthsMm, 'women')).toEqual(expected);
@@ -99,7 +99,7 @@ describe('any estimate', () => {
 });
 
 describe('any typed label', () => {
-  it('converts without throwing, and never to its own system', () => {
+  test('converts without throwing, and never to its own system', () => {
     const labelArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.nat(60).map(String));
     const property = fc.property(
       fc.constantFrom(...CHARTS),

@@ -1,4 +1,3 @@
-import type { SizeScale } from '@/constants/fields';
 import type { SizeCategory, SizingGroup } from '@/constants/sizes';
 import { BRA_CHARTS } from '@/lib/size-charts/bras';
 import type { SizeChart } from '@/lib/size-charts/chart-types';
@@ -20,13 +19,4 @@ const CHARTS_BY_GROUP: Record<SizingGroup, SizeChart[]> = {
 export function listCharts(category: SizeCategory, sizingGroup: SizingGroup | null): SizeChart[] {
   const charts = sizingGroup === null ? CHARTS_WITHOUT_GROUP : CHARTS_BY_GROUP[sizingGroup];
   return charts.filter((chart) => chart.category === category);
-}
-
-/** The group that qualifies a label on a size field with this scale. */
-export function getLabelGroup(
-  scale: SizeScale,
-  sizingGroup: SizingGroup | null,
-): SizingGroup | null {
-  if (scale === 'byGroup') return sizingGroup;
-  return scale === 'byAge' && sizingGroup === 'child' ? 'child' : null;
 }

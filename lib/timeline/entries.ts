@@ -1,5 +1,5 @@
+import type { LensType } from '@/constants/records';
 import type { CalendarDate } from '@/lib/calendar-date';
-import type { LensType } from '@/lib/optical';
 import type { BrandRecord } from '@/lib/schemas/brand-record';
 import type { DocumentRecord } from '@/lib/schemas/document';
 import type { Measurement, MeasurementFields } from '@/lib/schemas/measurement';

@@ -1,5 +1,5 @@
-import { editFixture, getFailure, inspectContent } from '@/tests/backup-helpers';
 import { BACKUP_V1_DATA } from '@/tests/fixtures/backup-v1-data';
+import { editFixture, getFailure, inspectContent } from '@/tests/support/backup-helpers';
 
 const SELF = 'Profile 1 (self)';
 

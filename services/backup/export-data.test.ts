@@ -1,12 +1,13 @@
 import { unzipSync } from 'fflate';
 
-import { RECORD_LISTS, type RecordList } from '@/lib/backup/backup-schema';
+import { RECORD_LISTS, type RecordList } from '@/constants/records';
 import { toTextCell } from '@/lib/backup/csv-tables';
 import { MAX_RECORD_COUNT } from '@/lib/backup/limits';
 import { serializeBackup } from '@/lib/backup/serialize-backup';
 import { exportBackup, exportCsv } from '@/services/backup/export-data';
 import { TaskCancelledError } from '@/services/backup/task-progress';
 import { PremiumRequiredError } from '@/services/errors';
+import { BACKUP_V1_DATA } from '@/tests/fixtures/backup-v1-data';
 import {
   createFixtureContext,
   exportFile,
@@ -14,9 +15,8 @@ import {
   inspectContent,
   readFixtureText,
   t,
-} from '@/tests/backup-helpers';
-import { BACKUP_V1_DATA } from '@/tests/fixtures/backup-v1-data';
-import { createTestContext, grantPremium } from '@/tests/test-context';
+} from '@/tests/support/backup-helpers';
+import { createTestContext, grantPremium } from '@/tests/support/test-context';
 
 const ZIP_REQUEST = { serialization: 'text', shouldIncludePhotos: true } as const;
 
@@ -69,7 +69,7 @@ describe('a backup', () => {
     expect(Object.keys(entries)).toEqual(['fitfolio-2027-01-10.txt', ...photoPaths]);
   });
 
-  test('reports the photos whose files are gone', async () => {
+  test('reports the photos whose files are missing', async () => {
     const context = await createFixtureContext();
     context.photoStore.photos.clear();
 

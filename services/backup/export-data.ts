@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import type { RecordList } from '@/constants/records';
 import { listPhotoReferences } from '@/lib/backup/backup-counts';
 import { FILE_NAME_PREFIX, type Serialization } from '@/lib/backup/backup-format';
-import type { RecordList } from '@/lib/backup/backup-schema';
 import { serializeBackup } from '@/lib/backup/serialize-backup';
 import { serializeCsv } from '@/lib/backup/serialize-csv';
 import { getToday } from '@/lib/calendar-date';

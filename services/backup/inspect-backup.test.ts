@@ -8,6 +8,7 @@ import {
   MAX_RECORD_COUNT,
 } from '@/lib/backup/limits';
 import { inspectBackup } from '@/services/backup/inspect-backup';
+import { BACKUP_V1_DATA } from '@/tests/fixtures/backup-v1-data';
 import {
   editFixture,
   getFailure,
@@ -15,8 +16,7 @@ import {
   readFixture,
   readFixtureText,
   t,
-} from '@/tests/backup-helpers';
-import { BACKUP_V1_DATA } from '@/tests/fixtures/backup-v1-data';
+} from '@/tests/support/backup-helpers';
 
 const DOCUMENT_NAME = 'fitfolio-2026-12-24.txt';
 const DIRECTORY_HEADER_BYTES = 46;

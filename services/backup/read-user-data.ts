@@ -1,10 +1,9 @@
 import { sql, type Selectable } from 'kysely';
 
 import type { BackupDocument, BackupProfile, BackupScenario } from '@/lib/backup/backup-schema';
-import { fieldKeysSchema } from '@/lib/schemas/scenario';
+import { parseFieldKeys, parsePhotoNames } from '@/services/database/json-columns';
 import type { Database, Tables } from '@/services/database/tables';
 import { toMeasurement } from '@/services/measurement-rows';
-import { parsePhotoNames } from '@/services/photos';
 import { listProfiles } from '@/services/profiles';
 import { listScenarios } from '@/services/scenarios';
 import type { ServiceContext } from '@/services/service-context';
@@ -157,6 +156,6 @@ async function readTemplates(db: Database): Promise<BackupDocument['templates']>
     .execute();
   return rows.map((row) => ({
     ...row,
-    fieldKeys: fieldKeysSchema.parse(JSON.parse(row.fieldKeys)),
+    fieldKeys: parseFieldKeys(row.fieldKeys),
   }));
 }

@@ -15,9 +15,10 @@ import {
   readFixture,
   t,
   takeSnapshot,
-} from '@/tests/backup-helpers';
-import { seedBrandRecord, seedMeasurement } from '@/tests/seed';
-import { createTestContext, grantPremium, type TestContext } from '@/tests/test-context';
+} from '@/tests/support/backup-helpers';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { seedBrandRecord, seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, grantPremium, type TestContext } from '@/tests/support/test-context';
 
 async function createUsedContext() {
   const context = await createTestContext();
@@ -91,7 +92,7 @@ test('a failure of any call up to the commit changes nothing and leaves no photo
 });
 
 test('a failure of any call after the commit is logged, and the import stands', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const warn = silenceErrorLog();
   const { callCount, commitIndex } = await listImportCalls();
   const { profiles } = await takeSnapshot(await createFixtureContext());
 
@@ -103,7 +104,6 @@ test('a failure of any call after the commit is logged, and the import stands', 
     expect((await takeSnapshot(context)).profiles).toEqual(profiles);
   }
   expect(warn).toHaveBeenCalledTimes(2);
-  warn.mockRestore();
 });
 
 test('cancelling at any step changes nothing and leaves no photo', async () => {

@@ -11,6 +11,7 @@ import { inspectBackup } from '@/services/backup/inspect-backup';
 import { readUserData } from '@/services/backup/read-user-data';
 import { restoreBackup } from '@/services/backup/restore-backup';
 import { deleteAllData } from '@/services/delete-all';
+import { BACKUP_V1_DATA, BACKUP_V1_PHOTOS } from '@/tests/fixtures/backup-v1-data';
 import {
   exportFile,
   importContent,
@@ -18,11 +19,10 @@ import {
   readFixture,
   t,
   takeSnapshot,
-} from '@/tests/backup-helpers';
-import { BACKUP_V1_DATA, BACKUP_V1_PHOTOS } from '@/tests/fixtures/backup-v1-data';
-import { seedBrandRecord, seedStyleRecord } from '@/tests/seed';
-import { createTestContext, grantPremium } from '@/tests/test-context';
-import { seedUserData, userDataArbitrary } from '@/tests/user-data-arbitrary';
+} from '@/tests/support/backup-helpers';
+import { seedBrandRecord, seedStyleRecord } from '@/tests/support/seed';
+import { createTestContext, grantPremium } from '@/tests/support/test-context';
+import { seedUserData, userDataArbitrary } from '@/tests/support/user-data-arbitrary';
 
 const LONG_TIMEOUT_MS = 180_000;
 

@@ -2,8 +2,8 @@ import { MIGRATIONS } from '@/services/database/migrations';
 import { openDatabase } from '@/services/database/open-database';
 import { NewerDatabaseError } from '@/services/errors';
 import { listProfiles } from '@/services/profiles';
-import { seedBrandRecord } from '@/tests/seed';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+import { seedBrandRecord } from '@/tests/support/seed';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 async function getUserVersion({ connection }: TestContext) {
   const [row] = await connection.getAllAsync<{ user_version: number }>('pragma user_version', []);

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@/constants/limits';
 
-/** nextCursor is the sortKey that the next page starts below, or null on the last page. */
+/** nextCursor is the sortKey that the next page starts after, or null on the last page. */
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 /** Sorts above every sortKey, each of which starts with a digit. */
@@ -9,7 +9,7 @@ export const FIRST_PAGE_CURSOR = '~';
 /** The extra row tells whether another page exists. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
-/** rows is the result of a query ordered by descending sortKey and limited to PAGE_QUERY_LIMIT. */
+/** rows is the result of a query ordered by sortKey and limited to PAGE_QUERY_LIMIT. */
 export function toPage<Row extends { sortKey: string }, Item>(
   rows: Row[],
   toItem: (row: Row) => Item,

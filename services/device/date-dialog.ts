@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 
+import { toCalendarDate } from '@/lib/calendar-date';
 import type { DatePickerProps } from '@/services/app-services';
-import { formatPickerDate, parsePickerDates } from '@/services/device/picker-dates';
+import { parsePickerDates } from '@/services/device/picker-dates';
 import { logError } from '@/services/logging';
 
 /**
@@ -23,7 +24,7 @@ export function openDateDialog(props: DatePickerProps): () => void {
     mode: 'date',
     startOnYearSelection: props.shouldStartWithYear,
     onValueChange: (_event, date) => {
-      props.onChange(formatPickerDate(date));
+      props.onChange(toCalendarDate(date));
       handleClose();
     },
     onDismiss: handleClose,

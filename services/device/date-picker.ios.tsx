@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { THEMES } from '@/constants/theme';
+import { toCalendarDate } from '@/lib/calendar-date';
 import type { DatePickerProps } from '@/services/app-services';
-import { formatPickerDate, parsePickerDates } from '@/services/device/picker-dates';
+import { parsePickerDates } from '@/services/device/picker-dates';
 
 export function DatePicker(props: DatePickerProps): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -17,7 +18,7 @@ export function DatePicker(props: DatePickerProps): ReactNode {
       themeVariant={scheme}
       accentColor={THEMES[scheme].colors.accent}
       accessibilityLabel={props.accessibilityLabel}
-      onValueChange={(_event, date) => props.onChange(formatPickerDate(date))}
+      onValueChange={(_event, date) => props.onChange(toCalendarDate(date))}
       style={styles.calendar}
     />
   );

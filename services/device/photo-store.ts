@@ -2,10 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File } from 'expo-file-system';
 import { Image } from 'expo-image';
 
+import { PHOTO_NAME_PATTERN } from '@/lib/schemas/primitives';
 import type { PhotoStore } from '@/services/app-services';
 import { deleteIfExists, getUserDataDirectory } from '@/services/device/file-system';
-
-const PHOTO_NAME_PATTERN = /^[\w-]+\.jpg$/;
 
 export const photoStore: PhotoStore = {
   getPhotoUri,

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { DatePickerProps } from '@/services/app-services';
@@ -17,8 +16,4 @@ export function parsePickerDates({ value, minimumDate, maximumDate }: DateString
     minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
   };
-}
-
-export function formatPickerDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
 }

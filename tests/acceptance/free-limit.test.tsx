@@ -3,9 +3,15 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { FREE_RECORD_LIMIT } from '@/constants/limits';
 import { countRecords } from '@/services/entitlements';
-import { enterText, openScenario, press, renderApp, saveEditor } from '@/tests/render-app';
-import { seedBrandRecord } from '@/tests/seed';
-import { createTestContext } from '@/tests/test-context';
+import {
+  enterText,
+  findButton,
+  press,
+  renderScenario,
+  saveEditor,
+} from '@/tests/support/render-app';
+import { seedBrandRecord } from '@/tests/support/seed';
+import { createTestContext } from '@/tests/support/test-context';
 
 const LIMIT_TITLE = 'You’ve used all 10 free brand records';
 
@@ -17,8 +23,7 @@ async function openShoesWithRecords(recordCount: number) {
       purchasedAt: `${2010 + index}-06-01`,
     });
   }
-  await renderApp(context);
-  await openScenario('Buying shoes');
+  await renderScenario(context, 'Buying shoes');
   return context;
 }
 
@@ -43,6 +48,15 @@ describe('on the free tier with ten brand records', () => {
     expect(screen.getByRole('heading', { name: LIMIT_TITLE })).toBeOnTheScreen();
   });
 
+  test('"Bought again" opens the Paywall', async () => {
+    await openShoesWithRecords(FREE_RECORD_LIMIT);
+    await press(/^Brand 10 · /);
+
+    await press('Bought again');
+
+    expect(await screen.findByRole('heading', { name: LIMIT_TITLE })).toBeOnTheScreen();
+  });
+
   test('a record can be edited', async () => {
     await openShoesWithRecords(FREE_RECORD_LIMIT);
     await openLatestRecordEditor();
@@ -50,7 +64,7 @@ describe('on the free tier with ten brand records', () => {
     await enterText('Size', '41');
     await saveEditor();
 
-    expect(await screen.findByText('Saved')).toBeOnTheScreen();
+    expect(await findButton(/^Brand 10 · 41/)).toBeOnTheScreen();
   });
 
   test('a record can be deleted', async () => {

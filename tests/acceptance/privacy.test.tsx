@@ -8,9 +8,9 @@ import {
   press,
   renderApp,
   spendTimeInBackground,
-} from '@/tests/render-app';
-import { seedBrandRecord, seedMeasurement } from '@/tests/seed';
-import { createTestContext, grantPremium } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { seedBrandRecord, seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, grantPremium } from '@/tests/support/test-context';
 
 test('a fifth widget field is refused with a message', async () => {
   const context = await createTestContext();

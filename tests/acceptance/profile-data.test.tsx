@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { openScenario, press, renderApp } from '@/tests/render-app';
+import { openScenario, press, renderApp } from '@/tests/support/render-app';
 
 const SCENARIO_TITLES = [
   'Buying clothes',

@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { en } from '@/constants/locales/en';
 import { savePreference } from '@/services/profile-entries';
-import { SELF } from '@/tests/builders';
-import { press } from '@/tests/render-app';
-import { seedMeasurement, seedStyleRecord } from '@/tests/seed';
+import { SELF } from '@/tests/support/builders';
+import { press } from '@/tests/support/render-app';
+import { seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
 import {
   findCheckbox,
   openShareBuilder,
   seedContactDetails,
   seedCustomTemplate,
-} from '@/tests/share-builder';
-import { createTestContext } from '@/tests/test-context';
+} from '@/tests/support/share-actions';
+import { createTestContext } from '@/tests/support/test-context';
 
 const CUSTOM_TITLE = 'Delivery';
 const CONTACT_PATTERN = /Phone|Address|7700|0142|Sample|reet/;

@@ -7,10 +7,11 @@ import {
   openScenario,
   press,
   renderApp,
+  renderScenario,
   saveEditor,
-} from '@/tests/render-app';
-import { seedMeasurement } from '@/tests/seed';
-import { createTestContext } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createTestContext } from '@/tests/support/test-context';
 
 test('a shoe record with only brand, type, size and fit appears in Buying shoes', async () => {
   await renderApp();
@@ -31,9 +32,7 @@ test('a shoe record with only brand, type, size and fit appears in Buying shoes'
 test('a foot length of 245 mm gives an EU size that is marked as estimated', async () => {
   const context = await createTestContext();
   await seedMeasurement(context, { fieldKey: 'footLength', value: 245, unit: 'mm' });
-  await renderApp(context);
-
-  await openScenario('Buying shoes');
+  await renderScenario(context, 'Buying shoes');
 
   expect(await screen.findByRole('button', { name: 'Foot length, 245 mm' })).toBeOnTheScreen();
   expect(
@@ -45,8 +44,7 @@ test('a foot length of 245 mm gives an EU size that is marked as estimated', asy
 test('a long press on a ring size copies it and shows a toast', async () => {
   const context = await createTestContext();
   await seedMeasurement(context, { fieldKey: 'ringSizeUs', value: '6' });
-  await renderApp(context);
-  await openScenario('Buying rings');
+  await renderScenario(context, 'Buying rings');
 
   await longPress('Ring size, US 6');
 

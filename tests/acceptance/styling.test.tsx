@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { countRecords } from '@/services/entitlements';
-import { enterText, openScenario, press, renderApp, saveEditor } from '@/tests/render-app';
-import { seedStyleRecord } from '@/tests/seed';
-import { createTestContext, expirePremium, grantPremium } from '@/tests/test-context';
+import { enterText, press, renderScenario, saveEditor } from '@/tests/support/render-app';
+import { seedStyleRecord } from '@/tests/support/seed';
+import { createTestContext, expirePremium, grantPremium } from '@/tests/support/test-context';
 
 const RECORD_COUNT = 14;
 
@@ -15,8 +15,7 @@ async function openLastHairstyleAfterLapse() {
     await seedStyleRecord(context, { date: `2026-12-${10 + position}`, shop: `Salon ${position}` });
   }
   await expirePremium(context);
-  await renderApp(context);
-  await openScenario('Last hairstyle');
+  await renderScenario(context, 'Last hairstyle');
   return context;
 }
 

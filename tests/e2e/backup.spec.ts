@@ -1,7 +1,7 @@
 import { chooseBackupFile, openSettingsRow } from '@/tests/e2e/support/backup';
 import { expect, openApp, test } from '@/tests/e2e/support/preview';
 
-test('a free export moves the notebook and its photos to a fresh install', async ({ page }) => {
+test('a free export moves the user data and its photos to a fresh install', async ({ page }) => {
   await openApp(page, { data: 'full' });
   await openSettingsRow(page, /^Export/);
   const downloadEvent = page.waitForEvent('download');

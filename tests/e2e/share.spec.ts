@@ -1,5 +1,5 @@
-import { expect, openApp, test } from '@/tests/e2e/support/preview';
-import { openShareBuilder, pressButton } from '@/tests/e2e/support/share-builder';
+import { expect, openApp, pressButton, test } from '@/tests/e2e/support/preview';
+import { openShareBuilder } from '@/tests/e2e/support/share-builder';
 
 test('the last look is shared as the previewed text and as a captured card', async ({ page }) => {
   const shareDialog = page.getByRole('dialog', { name: 'System share sheet' });

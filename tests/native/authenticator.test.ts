@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { AuthenticationResult } from '@/services/app-services';
 import { createAuthenticator } from '@/services/device/authenticator';
+import { silenceErrorLog } from '@/tests/support/error-log';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo-local-authentication', () => ({
@@ -24,19 +25,19 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('prompts with the passcode fallback on a phone without biometrics', async () => {
+test('prompts with the passcode fallback on a phone without biometrics', async () => {
   expect(await createAuthenticator().authenticate('Unlock')).toBe('success');
   expect(authenticateAsync).toHaveBeenCalledWith({ promptMessage: 'Unlock' });
 });
 
-it('returns noPasscode without a prompt when the phone has no passcode', async () => {
+test('returns noPasscode without a prompt when the phone has no passcode', async () => {
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
 
   expect(await createAuthenticator().authenticate('Unlock')).toBe('noPasscode');
   expect(authenticateAsync).not.toHaveBeenCalled();
 });
 
-it.each<[LocalAuthentication.LocalAuthenticationError, AuthenticationResult]>([
+test.each<[LocalAuthentication.LocalAuthenticationError, AuthenticationResult]>([
   ['user_cancel', 'cancelled'],
   ['app_cancel', 'cancelled'],
   ['system_cancel', 'cancelled'],
@@ -50,15 +51,15 @@ it.each<[LocalAuthentication.LocalAuthenticationError, AuthenticationResult]>([
   expect(await createAuthenticator().authenticate('Unlock')).toBe(expectedResult);
 });
 
-it('logs a native rejection and returns failed', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+test('logs a native rejection and returns failed', async () => {
+  const warn = silenceErrorLog();
   authenticateAsync.mockRejectedValue(new Error('Missing activity'));
 
   expect(await createAuthenticator().authenticate('Unlock')).toBe('failed');
   expect(warn).toHaveBeenCalledTimes(1);
 });
 
-it('shares one prompt between concurrent calls', async () => {
+test('shares one prompt between concurrent calls', async () => {
   const { authenticate } = createAuthenticator();
 
   const results = await Promise.all([authenticate('Unlock'), authenticate('Reveal')]);
@@ -67,7 +68,7 @@ it('shares one prompt between concurrent calls', async () => {
   expect(authenticateAsync).toHaveBeenCalledTimes(1);
 });
 
-it('prompts again after the previous prompt has settled', async () => {
+test('prompts again after the previous prompt has settled', async () => {
   const { authenticate } = createAuthenticator();
 
   await authenticate('Unlock');
@@ -76,7 +77,7 @@ it('prompts again after the previous prompt has settled', async () => {
   expect(authenticateAsync).toHaveBeenCalledTimes(2);
 });
 
-it.each<['android' | 'ios', number]>([
+test.each<['android' | 'ios', number]>([
   ['android', 1],
   ['ios', 0],
 ])('on %s, resets the native prompt state %i times', async (platform, expectedCallCount) => {

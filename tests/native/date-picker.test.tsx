@@ -23,7 +23,7 @@ function buildProps(overrides: Partial<DatePickerProps> = {}): DatePickerProps {
 }
 
 describe('iOS calendar', () => {
-  it('shows the value and limits as local dates', () => {
+  test('shows the value and limits as local dates', () => {
     render(<IosDatePicker {...buildProps({ maximumDate: '2027-03-10' })} />);
 
     expect(calendar.mock.lastCall?.[0]).toMatchObject({
@@ -32,7 +32,7 @@ describe('iOS calendar', () => {
     });
   });
 
-  it('ignores limits whose minimum is after the maximum', () => {
+  test('ignores limits whose minimum is after the maximum', () => {
     const limits = { minimumDate: '2027-03-10', maximumDate: '2027-03-01' };
 
     render(<IosDatePicker {...buildProps(limits)} />);
@@ -40,7 +40,7 @@ describe('iOS calendar', () => {
     expect(calendar.mock.lastCall?.[0].minimumDate).toBeUndefined();
   });
 
-  it('reports the local calendar day', () => {
+  test('reports the local calendar day', () => {
     const props = buildProps();
     render(<IosDatePicker {...props} />);
 
@@ -51,7 +51,7 @@ describe('iOS calendar', () => {
 });
 
 describe('Android dialog', () => {
-  it('opens once, and reports to the latest callbacks', () => {
+  test('opens once, and reports to the latest callbacks', () => {
     const latestProps = buildProps();
     const { rerender } = render(<AndroidDatePicker {...buildProps()} />);
     rerender(<AndroidDatePicker {...latestProps} />);
@@ -63,7 +63,7 @@ describe('Android dialog', () => {
     expect(latestProps.onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('closes without a change when cancelled', () => {
+  test('closes without a change when cancelled', () => {
     const props = buildProps();
     render(<AndroidDatePicker {...props} />);
 
@@ -73,7 +73,7 @@ describe('Android dialog', () => {
     expect(props.onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('is dismissed on unmount without calling onClose', () => {
+  test('is dismissed on unmount without calling onClose', () => {
     const props = buildProps();
     const { unmount } = render(<AndroidDatePicker {...props} />);
 

@@ -23,7 +23,7 @@ beforeEach(() => storedFiles.clear());
 afterEach(() => jest.restoreAllMocks());
 
 describe('createExportFile', () => {
-  it('replaces an earlier export with the appended bytes', () => {
+  test('replaces an earlier export with the appended bytes', () => {
     storedFiles.set('file:///cache/exports/backup.zip', Uint8Array.of(9, 9, 9, 9));
 
     const file = fileService.createExportFile('backup.zip');
@@ -34,7 +34,7 @@ describe('createExportFile', () => {
     expect([...storedFiles]).toEqual([[file.uri, Uint8Array.of(1, 2, 3)]]);
   });
 
-  it('discards a file that is already closed', () => {
+  test('discards a file that is already closed', () => {
     const file = fileService.createExportFile('backup.zip');
     file.close();
 
@@ -45,7 +45,7 @@ describe('createExportFile', () => {
 });
 
 describe('pickFile', () => {
-  it('reads byte ranges in any order', async () => {
+  test('reads byte ranges in any order', async () => {
     setPickedFile(Uint8Array.of(1, 2, 3, 4));
 
     const file = await fileService.pickFile();
@@ -55,7 +55,7 @@ describe('pickFile', () => {
     expect(file?.readBytes(0, 2)).toEqual(Uint8Array.of(1, 2));
   });
 
-  it("deletes the picker's copy on discard", async () => {
+  test("deletes the picker's copy on discard", async () => {
     setPickedFile(Uint8Array.of(1));
 
     (await fileService.pickFile())?.discard();
@@ -63,13 +63,13 @@ describe('pickFile', () => {
     expect(listStoredUris()).toEqual([]);
   });
 
-  it('resolves to null when cancelled', async () => {
+  test('resolves to null when cancelled', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
     expect(await fileService.pickFile()).toBeNull();
   });
 
-  it.each<['android' | 'ios', boolean]>([
+  test.each<['android' | 'ios', boolean]>([
     ['android', true],
     ['ios', false],
   ])('on %s, sets copyToCacheDirectory to %s', async (platform, copyToCacheDirectory) => {
@@ -83,7 +83,7 @@ describe('pickFile', () => {
 });
 
 describe('deleteTemporaryFiles', () => {
-  it('deletes exports and picker copies, and no other cache', async () => {
+  test('deletes exports and picker copies, and no other cache', async () => {
     createCacheFiles(['exports', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'fonts']);
 
     await fileService.deleteTemporaryFiles();
@@ -91,7 +91,7 @@ describe('deleteTemporaryFiles', () => {
     expect(listStoredUris()).toEqual(['file:///cache/fonts/a']);
   });
 
-  it('continues after a failure, and then rejects', async () => {
+  test('continues after a failure, and then rejects', async () => {
     createCacheFiles(['exports', 'ImagePicker']);
     jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
       throw new Error('Busy');

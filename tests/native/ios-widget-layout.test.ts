@@ -1,10 +1,11 @@
 import { createWidget } from 'expo-widgets';
 
 import { THEMES } from '@/constants/theme';
-import '@/widgets/sizes-widget';
 
-import { buildWidgetContent, EMPTY_HINT } from './support/widget-fixtures';
+import { buildWidgetFixture, EMPTY_HINT } from './support/widget-fixtures';
 import { buildWidgetRuntime, renderLayout, type WidgetNode } from './support/widget-runtime';
+
+import '@/widgets/sizes-widget';
 
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn() }));
 jest.mock('@expo/ui/swift-ui', () => ({}));
@@ -39,37 +40,37 @@ beforeAll(() => {
   runtime = buildWidgetRuntime();
 }, BUILD_TIMEOUT_MS);
 
-it('registers the layout under the name that the extension reads', () => {
+test('registers the layout under the name that the extension reads', () => {
   expect(widgetName).toBe('SizesWidget');
 });
 
 describe.each(FAMILIES)('%s', (widgetFamily) => {
-  it.each([1, 2, 3, 4])('shows the label and value of %i rows in order', (rowCount) => {
-    const content = buildWidgetContent(rowCount);
+  test.each([1, 2, 3, 4])('shows the label and value of %i rows in order', (rowCount) => {
+    const content = buildWidgetFixture(rowCount);
 
     const nodes = renderWidget(content, { widgetFamily });
 
     expect(listContentTexts(nodes)).toEqual(content.rows.flatMap((row) => [row.label, row.value]));
   });
 
-  it('shows a dash and the hint without rows', () => {
-    const nodes = renderWidget(buildWidgetContent(0), { widgetFamily });
+  test('shows a dash and the hint without rows', () => {
+    const nodes = renderWidget(buildWidgetFixture(0), { widgetFamily });
 
     expect(listContentTexts(nodes)).toEqual(['—', EMPTY_HINT]);
   });
 
-  it('renders the placeholder, which has no props', () => {
+  test('renders the placeholder, which has no props', () => {
     expect(listContentTexts(renderWidget({}, { widgetFamily }))).toContain('—');
   });
 
-  it('sets the container background that iOS 17 requires', () => {
-    const nodes = renderWidget(buildWidgetContent(4), { widgetFamily });
+  test('sets the container background that iOS 17 requires', () => {
+    const nodes = renderWidget(buildWidgetFixture(4), { widgetFamily });
 
     expect(findRootModifier(nodes, 'containerBackground')).toMatchObject({ container: 'widget' });
   });
 
-  it('uses only views that the extension can draw', () => {
-    const nodes = renderWidget(buildWidgetContent(4), { widgetFamily });
+  test('uses only views that the extension can draw', () => {
+    const nodes = renderWidget(buildWidgetFixture(4), { widgetFamily });
 
     for (const node of nodes) {
       expect(node.type).toMatch(/^(Text|HStack|VStack|Spacer|Capsule)View$/);
@@ -77,7 +78,7 @@ describe.each(FAMILIES)('%s', (widgetFamily) => {
   });
 });
 
-it.each(Object.entries(BACKGROUND_COLORS))('uses the %s background', (colorScheme, color) => {
+test.each(Object.entries(BACKGROUND_COLORS))('uses the %s background', (colorScheme, color) => {
   const nodes = renderWidget(
     { backgroundColors: BACKGROUND_COLORS },
     { widgetFamily: 'systemSmall', colorScheme },
@@ -86,7 +87,7 @@ it.each(Object.entries(BACKGROUND_COLORS))('uses the %s background', (colorSchem
   expect(findRootModifier(nodes, 'containerBackground')).toMatchObject({ style: { color } });
 });
 
-it('draws its own margins and background on iOS 16', () => {
+test('draws its own margins and background on iOS 16', () => {
   const nodes = renderWidget({}, { widgetFamily: 'systemSmall', widgetContentMargins: undefined });
 
   expect(findRootModifier(nodes, 'padding')).toMatchObject({ all: 16 });

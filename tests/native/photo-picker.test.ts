@@ -62,7 +62,7 @@ beforeEach(() => {
 });
 
 describe('library', () => {
-  it('returns the stored photos without asking for a permission', async () => {
+  test('returns the stored photos without asking for a permission', async () => {
     picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult(2));
 
     const result = await photoPicker.pickPhotos('library', 2);
@@ -71,7 +71,7 @@ describe('library', () => {
     expect(picker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it('keeps only the re-encoded JPEG, and deletes both cache copies', async () => {
+  test('keeps only the re-encoded JPEG, and deletes both cache copies', async () => {
     picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult(1));
     setImageSize(800, 600);
 
@@ -81,7 +81,7 @@ describe('library', () => {
     expect([...storedFiles]).toEqual([[expect.stringContaining('/photos/'), ENCODED_BYTES]]);
   });
 
-  it.each([
+  test.each([
     [4000, 3000, [[{ width: 1600 }]]],
     [3000, 4000, [[{ height: 1600 }]]],
     [1600, 1200, []],
@@ -94,7 +94,7 @@ describe('library', () => {
     expect(mockContext.resize.mock.calls).toEqual(expectedResizeCalls);
   });
 
-  it('leaves no file when one of several photos fails', async () => {
+  test('leaves no file when one of several photos fails', async () => {
     picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult(3));
     saveImage.mockImplementationOnce(writeEncodedFile).mockRejectedValue(new Error('Corrupt'));
 
@@ -103,33 +103,33 @@ describe('library', () => {
     expect(listStoredUris()).toEqual([]);
   });
 
-  it('reports a cancelled pick', async () => {
+  test('reports a cancelled pick', async () => {
     picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await photoPicker.pickPhotos('library', 1)).toEqual({ status: 'cancelled' });
   });
 
-  it('rejects a maxCount of 0', async () => {
+  test('rejects a maxCount of 0', async () => {
     await expect(photoPicker.pickPhotos('library', 0)).rejects.toThrow(RangeError);
   });
 });
 
 describe('camera', () => {
-  it('stores the photo when the permission is granted', async () => {
+  test('stores the photo when the permission is granted', async () => {
     setCameraPermission(true);
     picker.launchCameraAsync.mockResolvedValue(createPickerResult(1));
 
     expect(await photoPicker.pickPhotos('camera', 1)).toMatchObject({ status: 'picked' });
   });
 
-  it('reports a denied permission without launching', async () => {
+  test('reports a denied permission without launching', async () => {
     setCameraPermission(false);
 
     expect(await photoPicker.pickPhotos('camera', 1)).toEqual({ status: 'denied' });
     expect(picker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
-  it('reports the denied storage permission of Android 7 to 9', async () => {
+  test('reports the denied storage permission of Android 7 to 9', async () => {
     setCameraPermission(true);
     const error = Object.assign(new Error('Rejected'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
     picker.launchCameraAsync.mockRejectedValue(error);
@@ -137,7 +137,7 @@ describe('camera', () => {
     expect(await photoPicker.pickPhotos('camera', 1)).toEqual({ status: 'denied' });
   });
 
-  it('propagates any other launch error', async () => {
+  test('propagates any other launch error', async () => {
     setCameraPermission(true);
     picker.launchCameraAsync.mockRejectedValue(new Error('No camera'));
 
@@ -146,19 +146,19 @@ describe('camera', () => {
 });
 
 describe('recoverPendingPhotos', () => {
-  it('stores the photo of an interrupted pick', async () => {
+  test('stores the photo of an interrupted pick', async () => {
     picker.getPendingResultAsync.mockResolvedValue(createPickerResult(1));
 
     expect(await photoPicker.recoverPendingPhotos()).toHaveLength(1);
   });
 
-  it('returns no names without a pending result', async () => {
+  test('returns no names without a pending result', async () => {
     picker.getPendingResultAsync.mockResolvedValue(null);
 
     expect(await photoPicker.recoverPendingPhotos()).toEqual([]);
   });
 
-  it('rejects when the pending result is an error', async () => {
+  test('rejects when the pending result is an error', async () => {
     picker.getPendingResultAsync.mockResolvedValue({ code: 'ERR_READ', message: 'Unreadable' });
 
     await expect(photoPicker.recoverPendingPhotos()).rejects.toThrow('code=ERR_READ');

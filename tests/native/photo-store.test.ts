@@ -11,29 +11,29 @@ const BYTES = Uint8Array.of(1, 2, 3);
 beforeEach(() => storedFiles.clear());
 afterEach(() => jest.restoreAllMocks());
 
-it('stores a photo as <uuid>.jpg in user-data/photos', async () => {
+test('stores a photo as <uuid>.jpg in user-data/photos', async () => {
   const photoName = await photoStore.writePhoto(BYTES);
 
   expect(photoName).toMatch(/^[0-9a-f-]{36}\.jpg$/);
   expect(listStoredUris()).toEqual([`file:///documents/user-data/photos/${photoName}`]);
 });
 
-it('lists and reads a stored photo', async () => {
+test('lists and reads a stored photo', async () => {
   const photoName = await photoStore.writePhoto(BYTES);
 
   expect(await photoStore.listPhotoNames()).toEqual([photoName]);
   expect(await photoStore.readPhoto(photoName)).toEqual(BYTES);
 });
 
-it('lists nothing before the directory exists', async () => {
+test('lists nothing before the directory exists', async () => {
   expect(await photoStore.listPhotoNames()).toEqual([]);
 });
 
-it('reads a missing photo as null', async () => {
+test('reads a missing photo as null', async () => {
   expect(await photoStore.readPhoto('missing.jpg')).toBeNull();
 });
 
-it('deletes a photo, and accepts a second delete', async () => {
+test('deletes a photo, and accepts a second delete', async () => {
   const photoName = await photoStore.writePhoto(BYTES);
 
   await photoStore.deletePhoto(photoName);
@@ -42,7 +42,7 @@ it('deletes a photo, and accepts a second delete', async () => {
   expect(listStoredUris()).toEqual([]);
 });
 
-it('leaves no file after a failed write', async () => {
+test('leaves no file after a failed write', async () => {
   jest.spyOn(File.prototype, 'write').mockImplementation(() => {
     throw new Error('No space left');
   });
@@ -52,7 +52,7 @@ it('leaves no file after a failed write', async () => {
   expect(listStoredUris()).toEqual([]);
 });
 
-it.each(['../fitfolio.db', '../photo.jpg', 'a/b.jpg', ''])(
+test.each(['../fitfolio.db', '../photo.jpg', 'a/b.jpg', ''])(
   'rejects the name "%s"',
   async (name) => {
     await expect(photoStore.deletePhoto(name)).rejects.toThrow('without a path');

@@ -66,7 +66,7 @@ beforeAll(() => {
 afterAll(() => rmSync(projectRoot, { recursive: true, force: true }));
 
 describe('Android project', () => {
-  it('removes the internet, microphone, media and overlay permissions', async () => {
+  test('removes the internet, microphone, media and overlay permissions', async () => {
     expect(await listPermissions('main', 'remove')).toEqual([
       'INTERNET',
       'READ_EXTERNAL_STORAGE',
@@ -76,7 +76,7 @@ describe('Android project', () => {
     ]);
   });
 
-  it('requests only the biometric, vibration and legacy camera storage permissions', async () => {
+  test('requests only the biometric, vibration and legacy camera storage permissions', async () => {
     expect(await listPermissions('main')).toEqual([
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
@@ -85,18 +85,18 @@ describe('Android project', () => {
     ]);
   });
 
-  it.each(['debug', 'debugOptimized'])('restores INTERNET in the %s manifest', async (name) => {
+  test.each(['debug', 'debugOptimized'])('restores INTERNET in the %s manifest', async (name) => {
     expect(await listPermissions(name, 'replace')).toEqual(['INTERNET']);
   });
 
-  it('disables backup and references the data extraction rules', async () => {
+  test('disables backup and references the data extraction rules', async () => {
     expect((await readApplication()).$).toMatchObject({
       'android:allowBackup': 'false',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
   });
 
-  it.each(['root', 'file', 'database', 'sharedpref', 'external'])(
+  test.each(['root', 'file', 'database', 'sharedpref', 'external'])(
     'excludes the %s domain from cloud backup',
     (domain) => {
       expect(readProjectFile(`${RESOURCES}/xml/data_extraction_rules.xml`)).toMatch(
@@ -105,13 +105,13 @@ describe('Android project', () => {
     },
   );
 
-  it('leaves device-to-device transfer enabled', () => {
+  test('leaves device-to-device transfer enabled', () => {
     const rules = readProjectFile(`${RESOURCES}/xml/data_extraction_rules.xml`);
 
     expect(rules).not.toContain('device-transfer');
   });
 
-  it('registers the widget provider without exporting it', async () => {
+  test('registers the widget provider without exporting it', async () => {
     expect((await readApplication()).receiver).toMatchObject([
       {
         $: {
@@ -123,20 +123,20 @@ describe('Android project', () => {
     ]);
   });
 
-  it('links the local widget module instead of expo-widgets', () => {
+  test('links the local widget module instead of expo-widgets', () => {
     const linkedModules = resolveLinkedModules('android');
 
     expect(linkedModules).toContain('app.fitfolio.sizeswidget.SizesWidgetModule');
     expect(linkedModules).not.toContain('expo-widgets');
   });
 
-  it('declares English and Traditional Chinese', () => {
+  test('declares English and Traditional Chinese', () => {
     expect(readProjectFile(`${RESOURCES}/xml/locales_config.xml`)).toContain(
       '<locale android:name="en"/><locale android:name="zh-Hant"/>',
     );
   });
 
-  it.each([
+  test.each([
     ['values', THEMES.light.colors],
     ['values-night', THEMES.dark.colors],
   ])('uses the theme colours in %s', (directory, { accent, hero }) => {
@@ -152,25 +152,25 @@ describe('Android project', () => {
 });
 
 describe('iOS project', () => {
-  it('has no push entitlement', () => {
+  test('has no push entitlement', () => {
     expect(readProjectFile(APP_ENTITLEMENTS)).not.toContain('aps-environment');
   });
 
-  it('declares no microphone use, Live Activities or background modes', () => {
+  test('declares no microphone use, Live Activities or background modes', () => {
     expect(readProjectFile(INFO_PLIST)).not.toMatch(/Microphone|LiveActivities|UIBackgroundModes/);
   });
 
-  it('links the subscriber that excludes user data from backups', () => {
+  test('links the subscriber that excludes user data from backups', () => {
     expect(resolveLinkedModules('apple')).toContain('BackupExclusionSubscriber');
   });
 
-  it.each(Object.entries(en.ios))('sets %s in Info.plist', (key, description) => {
+  test.each(Object.entries(en.ios))('sets %s in Info.plist', (key, description) => {
     expect(readProjectFile(INFO_PLIST)).toContain(
       `<key>${key}</key><string>${description}</string>`,
     );
   });
 
-  it('translates every usage description into Traditional Chinese', () => {
+  test('translates every usage description into Traditional Chinese', () => {
     const strings = readProjectFile('ios/Fitfolio/Supporting/zh-Hant.lproj/InfoPlist.strings');
 
     expect(Object.keys(zhHant.ios)).toEqual(Object.keys(en.ios));
@@ -179,7 +179,7 @@ describe('iOS project', () => {
     }
   });
 
-  it.each([APP_ENTITLEMENTS, 'ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements'])(
+  test.each([APP_ENTITLEMENTS, 'ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements'])(
     'grants the app group in %s',
     (entitlementsPath) => {
       expect(readProjectFile(entitlementsPath)).toContain(
@@ -188,14 +188,14 @@ describe('iOS project', () => {
     },
   );
 
-  it('has a widget extension target', () => {
+  test('has a widget extension target', () => {
     const project = readProjectFile('ios/Fitfolio.xcodeproj/project.pbxproj');
 
     expect(project).toContain('com.apple.product-type.app-extension');
     expect(project).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?app\.fitfolio\.widgets/);
   });
 
-  it('offers the widget on the home screen and the lock screen', () => {
+  test('offers the widget on the home screen and the lock screen', () => {
     expect(readProjectFile('ios/ExpoWidgetsTarget/SizesWidget.swift')).toContain(
       '.supportedFamilies([.systemSmall, .systemMedium, .accessoryRectangular])',
     );

@@ -16,7 +16,7 @@ const screenCapture = jest.mocked(ScreenCapture);
 beforeEach(() => jest.resetAllMocks());
 
 describe('iOS', () => {
-  it('enables the full app switcher blur once for repeated calls', async () => {
+  test('enables the full app switcher blur once for repeated calls', async () => {
     const { setEnabled } = createIosProtection();
 
     await Promise.all([setEnabled(true), setEnabled(true)]);
@@ -24,7 +24,7 @@ describe('iOS', () => {
     expect(screenCapture.enableAppSwitcherProtectionAsync.mock.calls).toEqual([[1]]);
   });
 
-  it('disables the blur', async () => {
+  test('disables the blur', async () => {
     const { setEnabled } = createIosProtection();
     await setEnabled(true);
 
@@ -33,7 +33,7 @@ describe('iOS', () => {
     expect(screenCapture.disableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('can be enabled again after a rejection', async () => {
+  test('can be enabled again after a rejection', async () => {
     const { setEnabled } = createIosProtection();
     screenCapture.enableAppSwitcherProtectionAsync.mockRejectedValueOnce(new Error('Unavailable'));
     await expect(setEnabled(true)).rejects.toThrow('Unavailable');
@@ -45,7 +45,7 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
-  it('sets FLAG_SECURE again under a new key, and releases only the previous key', async () => {
+  test('sets FLAG_SECURE again under a new key, and releases only the previous key', async () => {
     const { setEnabled } = createAndroidProtection();
 
     await setEnabled(true);
@@ -56,7 +56,7 @@ describe('Android', () => {
     expect(screenCapture.allowScreenCaptureAsync.mock.calls).toEqual([firstCall]);
   });
 
-  it('releases every key when disabled', async () => {
+  test('releases every key when disabled', async () => {
     const { setEnabled } = createAndroidProtection();
     await setEnabled(true);
     await setEnabled(true);

@@ -11,7 +11,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native', () => ({ Share: { share: jest.fn() }, View: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: () => Promise.resolve('AQID') }));
 
-it("shares text through React Native's Share", async () => {
+test("shares text through React Native's Share", async () => {
   const share = jest.spyOn(Share, 'share');
 
   await shareSheet.shareText('Shoes: EU 38');
@@ -19,7 +19,7 @@ it("shares text through React Native's Share", async () => {
   expect(share).toHaveBeenCalledWith({ message: 'Shoes: EU 38' });
 });
 
-it('shares a captured view as a PNG in the exports directory', async () => {
+test('shares a captured view as a PNG in the exports directory', async () => {
   const expectedUri = 'file:///cache/exports/card.png';
 
   await shareSheet.shareViewImage(new View({}), 'card.png');

@@ -8,7 +8,7 @@ jest.mock('expo-sqlite', () => ({
 }));
 
 // The connection is cached for the life of the module, so one test covers the whole sequence.
-it('retries after a failure, then reuses one new connection in user-data', async () => {
+test('retries after a failure, then reuses one new connection in user-data', async () => {
   mockOpenDatabase.mockRejectedValueOnce(new Error('Disk I/O error')).mockResolvedValue({});
   await expect(openConnection()).rejects.toThrow('Disk I/O error');
 

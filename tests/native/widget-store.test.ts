@@ -1,7 +1,7 @@
 import { widgetStore as androidStore } from '@/services/device/widget-store.android';
 import { widgetStore as iosStore } from '@/services/device/widget-store.ios';
 
-import { buildWidgetContent, EMPTY_HINT } from './support/widget-fixtures';
+import { buildWidgetFixture, EMPTY_HINT } from './support/widget-fixtures';
 
 const mockNativeWrite = jest.fn<undefined, [unknown]>();
 
@@ -22,8 +22,8 @@ describe.each([
   ['iOS', iosStore],
   ['Android', androidStore],
 ])('%s widget store', (_platform, store) => {
-  it('writes the label and value of each row, and the hint', async () => {
-    await store.writeContent(buildWidgetContent(1));
+  test('writes the label and value of each row, and the hint', async () => {
+    await store.writeContent(buildWidgetFixture(1));
 
     expect(mockNativeWrite).toHaveBeenCalledWith(
       expect.objectContaining({
@@ -33,19 +33,19 @@ describe.each([
     );
   });
 
-  it.each([0, 4])('accepts %i rows', async (rowCount) => {
-    await store.writeContent(buildWidgetContent(rowCount));
+  test.each([0, 4])('accepts %i rows', async (rowCount) => {
+    await store.writeContent(buildWidgetFixture(rowCount));
 
     expect(mockNativeWrite).toHaveBeenCalledTimes(1);
   });
 
-  it('rejects a fifth row without writing', async () => {
-    await expect(store.writeContent(buildWidgetContent(5))).rejects.toThrow('rowCount=5');
+  test('rejects a fifth row without writing', async () => {
+    await expect(store.writeContent(buildWidgetFixture(5))).rejects.toThrow('rowCount=5');
 
     expect(mockNativeWrite).not.toHaveBeenCalled();
   });
 
-  it.each(['address', 'allergyPreference', 'constructor'])(
+  test.each(['address', 'allergyPreference', 'constructor'])(
     'rejects the field %s without writing',
     async (fieldKey) => {
       const rows = [{ fieldKey, label: 'Label', value: 'Value' }];

@@ -5,41 +5,32 @@ import {
   editFixture,
   readFixture,
   takeSnapshot,
-} from '@/tests/backup-helpers';
-import { press, renderApp } from '@/tests/render-app';
-import { seedBrandRecord } from '@/tests/seed';
+} from '@/tests/support/backup-helpers';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { openSettings, press } from '@/tests/support/render-app';
+import { seedBrandRecord } from '@/tests/support/seed';
 import {
   createTestContext,
   failStatements,
   grantPremium,
   type TestContext,
-} from '@/tests/test-context';
-
-async function openScreen(context: TestContext, name: RegExp) {
-  await renderApp(context);
-  await press('Settings', 'tab');
-  await press(name);
-}
+} from '@/tests/support/test-context';
 
 function listSharedNames({ shareSheet }: TestContext) {
   return shareSheet.sharedFiles.map(({ uri }) => uri.split('/').at(-1));
 }
 
-/** A promise that stays pending until release is called. */
-function createGate() {
-  let resolveGate: () => void;
-  const opened = new Promise<void>((resolve) => (resolveGate = resolve));
-  return { opened, release: () => act(async () => resolveGate()) };
-}
-
-function silenceWarnings() {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+/** A promise that stays pending until resolve is called. */
+function createDeferred() {
+  let resolvePromise: () => void;
+  const promise = new Promise<void>((resolve) => (resolvePromise = resolve));
+  return { promise, resolve: () => act(async () => resolvePromise()) };
 }
 
 describe('Export', () => {
   async function openExport(seededContext?: TestContext) {
     const context = seededContext ?? (await createFixtureContext());
-    await openScreen(context, /^Export/);
+    await openSettings(context, /^Export/);
     await screen.findByText('In this export');
     return context;
   }
@@ -78,7 +69,7 @@ describe('Export', () => {
     expect(screen.queryByText(/is ready/)).toBeNull();
   });
 
-  test('says that an empty notebook is empty, and offers no photos', async () => {
+  test('says that there is no user data, and offers no photos', async () => {
     await openExport(await createTestContext());
 
     expect(screen.getByText(/still empty/)).toBeOnTheScreen();
@@ -117,13 +108,13 @@ describe('Export', () => {
 
   test('shows progress, and leaves no file after Cancel', async () => {
     const context = await openExport();
-    const gate = createGate();
-    context.photoStore.readPhoto = () => gate.opened.then(() => Uint8Array.of(1));
+    const deferred = createDeferred();
+    context.photoStore.readPhoto = () => deferred.promise.then(() => Uint8Array.of(1));
     await press('Export as text');
     await screen.findByRole('progressbar', { name: 'Adding photo 1 of 3…' });
 
     await press('Cancel');
-    await gate.release();
+    await deferred.resolve();
 
     await screen.findByRole('button', { name: 'Export as text' });
     expect(context.files.exportFiles.size).toBe(0);
@@ -140,7 +131,7 @@ describe('Export', () => {
   });
 
   test('says so when the file cannot be written', async () => {
-    silenceWarnings();
+    silenceErrorLog();
     const context = await openExport();
     context.photoStore.readPhoto = () => Promise.reject(new Error('Injected failure'));
 
@@ -154,7 +145,7 @@ describe('Import', () => {
   async function chooseFile(content: Uint8Array | string | null, seededContext?: TestContext) {
     const context = seededContext ?? (await createUsedContext());
     context.files.pickedContent = content;
-    await openScreen(context, /^Import a backup/);
+    await openSettings(context, /^Import a backup/);
     await press('Choose a file');
     return context;
   }
@@ -256,21 +247,21 @@ describe('Import', () => {
   test('shows progress, and changes nothing after Cancel', async () => {
     const context = await chooseFile(readFixture('zip'));
     const snapshot = await takeSnapshot(context);
-    const gate = createGate();
+    const deferred = createDeferred();
     const { writePhoto } = context.photoStore;
-    context.photoStore.writePhoto = (bytes) => gate.opened.then(() => writePhoto(bytes));
+    context.photoStore.writePhoto = (bytes) => deferred.promise.then(() => writePhoto(bytes));
     await confirmImport();
     await screen.findByRole('progressbar', { name: 'Restoring photo 1 of 3…' });
 
     await press('Cancel');
-    await gate.release();
+    await deferred.resolve();
 
     expect(await screen.findByText('Import cancelled. Nothing was changed.')).toBeOnTheScreen();
     expect(await takeSnapshot(context)).toEqual(snapshot);
   });
 
   test('can be tried again after a failed write', async () => {
-    silenceWarnings();
+    silenceErrorLog();
     const context = await chooseFile(readFixture('zip'));
     const stopFailing = failStatements(context, /^insert into "styleRecords"/);
     await confirmImport();

@@ -3,17 +3,20 @@ import { getStringAsync } from 'expo-clipboard';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { listBrandRecords } from '@/services/brand-records';
-import { SELF } from '@/tests/builders';
+import { SELF } from '@/tests/support/builders';
+import { silenceErrorLog } from '@/tests/support/error-log';
 import {
   enterText,
   longPress,
   openScenario,
   press,
+  pressTwice,
   renderApp,
+  renderScenario,
   saveEditor,
-} from '@/tests/render-app';
-import { seedBrandRecord } from '@/tests/seed';
-import { createTestContext, failStatements, type TestContext } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { seedBrandRecord } from '@/tests/support/seed';
+import { createTestContext, failStatements, type TestContext } from '@/tests/support/test-context';
 
 let context: TestContext;
 
@@ -25,14 +28,9 @@ async function getShoeRecords() {
   return (await listBrandRecords(context.db, { ...SELF, itemTypes: ['shoes'] })).items;
 }
 
-async function openShoes() {
-  await renderApp(context);
-  await openScenario('Buying shoes');
-}
-
 describe('a new record', () => {
   beforeEach(async () => {
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
     await press('New brand record');
   });
 
@@ -103,19 +101,15 @@ describe('a new record', () => {
 
   test('is stored once after a double tap on Save', async () => {
     await fillRequiredFields();
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressTwice('Save');
 
     await screen.findByText('Saved');
     expect(await getShoeRecords()).toHaveLength(1);
   });
 
   test('can be saved again after a failed write', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    silenceErrorLog();
     const restoreStatements = failStatements(context, /^insert into "brandRecords"/);
     await fillRequiredFields();
     await press('Save');
@@ -153,7 +147,7 @@ describe('a stored record', () => {
       cutTendency: 'runsSmall',
       suggestedNextSize: '40',
     });
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
   });
 
   test('suggests its brand in a new record', async () => {
@@ -228,7 +222,7 @@ describe('a stored record', () => {
 test('with five brands, a filter narrows the list to one', async () => {
   for (const brand of ['Asics', 'Birkenstock', 'Clarks', 'Dune', 'Ecco'])
     await seedBrandRecord(context, { brand });
-  await openShoes();
+  await renderScenario(context, 'Buying shoes');
 
   await press('Clarks', 'radio');
 
@@ -236,4 +230,14 @@ test('with five brands, a filter narrows the list to one', async () => {
     expect(screen.getAllByRole('button', { name: /Just right$/ })).toHaveLength(1),
   );
   expect(screen.getByRole('button', { name: /^Clarks · 39/ })).toBeOnTheScreen();
+});
+
+test('a failed read of the brands is shown as an error', async () => {
+  silenceErrorLog();
+  await renderApp(context);
+  failStatements(context, /\bseek\b/);
+
+  await openScenario('Buying shoes');
+
+  expect(await screen.findByText('This couldn’t be loaded')).toBeOnTheScreen();
 });

@@ -3,18 +3,20 @@ import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native
 
 import type { AuthenticationBehaviour } from '@/dev/authenticator.fake';
 import { updateSettings } from '@/services/settings';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { addPhoto, deferNextPick } from '@/tests/support/pick-photos';
 import {
   enterText,
   longPress,
   mountApp,
-  openScenario,
   press,
   renderApp,
+  renderScenario,
   setAppState,
   spendTimeInBackground,
-} from '@/tests/render-app';
-import { seedMeasurement } from '@/tests/seed';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 const LOCK_TITLE = 'Fitfolio is locked';
 
@@ -23,11 +25,6 @@ let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
   await updateSettings(context.keyValueStore, { lockEnabled: true });
-});
-
-afterEach(() => {
-  jest.spyOn(console, 'error').mockRestore();
-  jest.spyOn(console, 'warn').mockRestore();
 });
 
 async function launchLocked(result: AuthenticationBehaviour) {
@@ -47,8 +44,7 @@ async function lockApp() {
 }
 
 async function openBrandEditor() {
-  await renderApp(context);
-  await openScenario('Buying shoes');
+  await renderScenario(context, 'Buying shoes');
   await press('New brand record');
 }
 
@@ -180,18 +176,14 @@ describe('after the background', () => {
   });
 
   test('an editor keeps its draft and its photo after 40 seconds in the camera', async () => {
-    const { pickPhotos } = context.photoPicker;
-    let closeCamera = () => {};
-    const cameraResult = new Promise<void>((resolve) => (closeCamera = resolve));
-    context.photoPicker.pickPhotos = (...args) => cameraResult.then(() => pickPhotos(...args));
+    const finishPick = deferNextPick(context);
     await openBrandEditor();
     await enterText('Brand', 'Nike');
     await press('More details');
-    await press('Add photo');
-    await press(/^Take a photo/);
+    await addPhoto();
 
     await lockApp();
-    await act(async () => closeCamera());
+    await act(async () => finishPick());
     await setPromptResult('success');
 
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
@@ -200,8 +192,7 @@ describe('after the background', () => {
 
   test('the editor of a sensitive value keeps its draft', async () => {
     await seedMeasurement(context, { fieldKey: 'footLength', sensitive: true });
-    await renderApp(context);
-    await openScenario('Buying shoes');
+    await renderScenario(context, 'Buying shoes');
     await press(/^Foot length/);
     await press('Foot length, 245 mm');
     await enterText('Foot length', '250');
@@ -227,8 +218,7 @@ describe('after the background', () => {
 
   test('a toast is hidden while locked', async () => {
     await seedMeasurement(context, { fieldKey: 'footLength' });
-    await renderApp(context);
-    await openScenario('Buying shoes');
+    await renderScenario(context, 'Buying shoes');
     await longPress('Foot length, 245 mm');
 
     await lockApp();
@@ -238,7 +228,7 @@ describe('after the background', () => {
   });
 
   test('a toast is not announced while locked', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    silenceErrorLog();
     jest.spyOn(context.screenProtection, 'setEnabled').mockRejectedValueOnce(new Error('Failed'));
 
     await launchLocked('pending');
@@ -261,7 +251,7 @@ describe('after the background', () => {
     await openBrandEditor();
     await press('More details');
     await press(/: Add date$/);
-    screen.getByDisplayValue('2027-01-10');
+    expect(screen.getByDisplayValue('2027-01-10')).toBeOnTheScreen();
 
     await lockApp();
 
@@ -279,7 +269,7 @@ describe('after the background', () => {
   });
 
   test('Retry on the crash screen starts locked', async () => {
-    jest.spyOn(console, 'error').mockImplementation();
+    silenceErrorLog('error');
     context.DatePicker = () => {
       throw new Error('Injected render failure');
     };
@@ -292,38 +282,5 @@ describe('after the background', () => {
 
     expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
     expect(screen.queryByText('Home', { includeHiddenElements: true })).toBeNull();
-  });
-});
-
-describe('background mask', () => {
-  beforeEach(() => updateSettings(context.keyValueStore, { lockEnabled: false }));
-
-  test('native protection is on by default, and released on unmount', async () => {
-    await renderApp(context);
-    expect(context.screenProtection.isEnabled).toBe(true);
-
-    screen.unmount();
-
-    expect(context.screenProtection.isEnabled).toBe(false);
-  });
-
-  test.each(['inactive', 'background'] as const)('the overlay shows while %s', async (state) => {
-    await renderApp(context);
-
-    await setAppState(state);
-    expect(screen.getByTestId('privacy-overlay')).toBeOnTheScreen();
-
-    await setAppState('active');
-    expect(screen.queryByTestId('privacy-overlay')).toBeNull();
-  });
-
-  test('with the mask off, there is no overlay and no native protection', async () => {
-    await updateSettings(context.keyValueStore, { maskEnabled: false });
-    await renderApp(context);
-
-    await setAppState('background');
-
-    expect(screen.queryByTestId('privacy-overlay')).toBeNull();
-    expect(context.screenProtection.isEnabled).toBe(false);
   });
 });

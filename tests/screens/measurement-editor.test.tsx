@@ -1,14 +1,24 @@
-import { fireEvent, screen, act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { MeasurementKey } from '@/constants/fields';
+import { PAGE_SIZE } from '@/constants/limits';
 import { listMeasurementHistory } from '@/services/measurements';
 import { setSizingGroup } from '@/services/profiles';
 import { updateSettings } from '@/services/settings';
-import { SELF } from '@/tests/builders';
-import { setDeviceLocale } from '@/tests/device-locale';
-import { enterText, openScenario, press, renderApp, saveEditor } from '@/tests/render-app';
-import { seedMeasurement } from '@/tests/seed';
-import { createTestContext, failStatements, type TestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import { setDeviceLocale } from '@/tests/support/device-locale';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import {
+  enterText,
+  findButton,
+  openScenario,
+  press,
+  renderApp,
+  renderScenario,
+  saveEditor,
+} from '@/tests/support/render-app';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, failStatements, type TestContext } from '@/tests/support/test-context';
 
 let context: TestContext;
 
@@ -71,7 +81,7 @@ describe('a new foot length', () => {
   });
 
   test('stays in the open editor when the write fails', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    silenceErrorLog();
     failStatements(context, /^replace into "measurements"/);
     await enterText('Foot length', '245');
 
@@ -217,4 +227,16 @@ describe('history', () => {
       /16.8 cm/,
     );
   });
+});
+
+test('"Show earlier" adds the next page of the history', async () => {
+  for (let index = 0; index <= PAGE_SIZE; index += 1) {
+    await seedMeasurement(context, { value: 230 + index, measuredAt: `${2000 + index}-06-01` });
+  }
+  await renderScenario(context, 'Buying shoes');
+  await press(/^Foot length, /);
+
+  await press('Show earlier');
+
+  expect(await findButton(/^1 Jun 2000/)).toBeOnTheScreen();
 });

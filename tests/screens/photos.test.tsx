@@ -5,22 +5,20 @@ import { openSettings } from 'expo-linking';
 import { MAX_PHOTOS_PER_RECORD } from '@/constants/limits';
 import { listBrandRecords } from '@/services/brand-records';
 import { findEditorDraft } from '@/services/editor-drafts';
-import { updateSettings } from '@/services/settings';
 import { listStyleRecords } from '@/services/style-records';
-import { SELF } from '@/tests/builders';
-import { addPhoto, deferNextPick } from '@/tests/pick-photos';
+import { SELF } from '@/tests/support/builders';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { addPhoto, deferNextPick } from '@/tests/support/pick-photos';
 import {
   enterText,
+  findButton,
   mountApp,
-  openScenario,
   press,
-  renderApp,
+  renderScenario,
   saveEditor,
-  spendTimeInBackground,
-} from '@/tests/render-app';
-import { seedStyleRecord } from '@/tests/seed';
-import { getStoredPhotoNames, seedPhoto } from '@/tests/seed-photos';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { getStoredPhotoNames, seedPhoto, seedStyleRecord } from '@/tests/support/seed';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(() => Promise.resolve()) }));
 
@@ -30,19 +28,13 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function openLastHairstyle() {
-  await renderApp(context);
-  await openScenario('Last hairstyle');
-}
-
 async function openStyleEditor() {
-  await openLastHairstyle();
+  await renderScenario(context, 'Last hairstyle');
   await press('Add a look');
 }
 
 async function openBrandEditor() {
-  await renderApp(context);
-  await openScenario('Buying shoes');
+  await renderScenario(context, 'Buying shoes');
   await press('New brand record');
   await press('More details');
 }
@@ -59,10 +51,6 @@ async function listHaircuts() {
   return (await listStyleRecords(context.db, { ...SELF, categories: ['haircut'] })).items;
 }
 
-function findPhoto(name: string) {
-  return screen.findByRole('button', { name });
-}
-
 /** The pick never settles in the killed process. The next launch receives its photo. */
 async function restartDuringPick() {
   deferNextPick(context);
@@ -73,7 +61,7 @@ async function restartDuringPick() {
 }
 
 describe('photo field', () => {
-  it('stores the picked photos with the record', async () => {
+  test('stores the picked photos with the record', async () => {
     context.photoPicker.photoCount = 2;
     await openStyleEditor();
 
@@ -84,19 +72,28 @@ describe('photo field', () => {
     expect(await listHaircuts()).toMatchObject([{ photoNames: getStoredPhotoNames(context) }]);
   });
 
-  it('requests only as many photos as fit, and then stops offering more', async () => {
+  test('requests only as many photos as fit', async () => {
     await seedHaircutWithPhotos(MAX_PHOTOS_PER_RECORD - 1);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
+    await press('Edit Haircut');
+
+    await addPhoto('Choose from library');
+
+    expect(context.photoPicker.requests).toEqual([{ source: 'library', maxCount: 1 }]);
+  });
+
+  test('stops offering photos at the maximum', async () => {
+    await seedHaircutWithPhotos(MAX_PHOTOS_PER_RECORD - 1);
+    await renderScenario(context, 'Last hairstyle');
     await press('Edit Haircut');
 
     await addPhoto('Choose from library');
 
     expect(await screen.findByText(/^A record holds 10 photos/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
-    expect(context.photoPicker.requests).toEqual([{ source: 'library', maxCount: 1 }]);
   });
 
-  it('explains a denied permission and links to Settings', async () => {
+  test('explains a denied permission and links to Settings', async () => {
     context.photoPicker.status = 'denied';
     await openStyleEditor();
 
@@ -107,7 +104,7 @@ describe('photo field', () => {
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('saves the record after a denied permission', async () => {
+  test('saves the record after a denied permission', async () => {
     context.photoPicker.status = 'denied';
     await openStyleEditor();
     await addPhoto();
@@ -117,8 +114,8 @@ describe('photo field', () => {
     expect(await listHaircuts()).toMatchObject([{ photoNames: [] }]);
   });
 
-  it('reports a failed pick', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  test('reports a failed pick', async () => {
+    silenceErrorLog();
     jest.spyOn(context.photoPicker, 'pickPhotos').mockRejectedValue(new Error('No space left'));
     await openStyleEditor();
 
@@ -127,7 +124,7 @@ describe('photo field', () => {
     expect(await screen.findByText(/^That photo couldn’t be added/)).toBeOnTheScreen();
   });
 
-  it('refuses a save while photos are being added', async () => {
+  test('refuses a save while photos are being added', async () => {
     deferNextPick(context);
     await openStyleEditor();
     await addPhoto();
@@ -138,7 +135,7 @@ describe('photo field', () => {
     expect(await listHaircuts()).toEqual([]);
   });
 
-  it('keeps a photo while More details is collapsed', async () => {
+  test('keeps a photo while More details is collapsed', async () => {
     await openBrandEditor();
     await enterText('Brand', 'Nike');
     await enterText('Size', '39');
@@ -155,7 +152,7 @@ describe('photo field', () => {
 });
 
 describe('photo files', () => {
-  it('leaves no file of a photo that was picked and removed', async () => {
+  test('leaves no file of a photo that was picked and removed', async () => {
     await openStyleEditor();
     await addPhoto();
 
@@ -165,9 +162,9 @@ describe('photo files', () => {
     await waitFor(() => expect(getStoredPhotoNames(context)).toEqual([]));
   });
 
-  it('deletes the picked photo and keeps the stored one when changes are discarded', async () => {
+  test('deletes the picked photo and keeps the stored one when changes are discarded', async () => {
     const storedNames = await seedHaircutWithPhotos(1);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
     await press('Edit Haircut');
     await addPhoto();
     await press('Remove photo 1');
@@ -178,7 +175,7 @@ describe('photo files', () => {
     await waitFor(() => expect(getStoredPhotoNames(context)).toEqual(storedNames));
   });
 
-  it('leaves no file of a pick that ends after the editor has closed', async () => {
+  test('leaves no file of a pick that ends after the editor has closed', async () => {
     const finishPick = deferNextPick(context);
     await openStyleEditor();
     await addPhoto();
@@ -190,41 +187,58 @@ describe('photo files', () => {
     await waitFor(() => expect(getStoredPhotoNames(context)).toEqual([]));
   });
 
-  it('opens a photo after an update has moved the documents directory', async () => {
+  test('opens a photo after an update has moved the documents directory', async () => {
     await openStyleEditor();
     await addPhoto();
     await saveEditor();
     screen.unmount();
     context.photoStore.getPhotoUri = (photoName) => `file:///moved/${photoName}`;
 
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
 
-    const photo = await findPhoto('Photo 1 of 1');
+    const photo = await findButton('Photo 1 of 1');
     expect(photo.findByType(Image).props).toMatchObject({
       source: { uri: `file:///moved/${getStoredPhotoNames(context)[0]}` },
-      cachePolicy: 'memory',
     });
+  });
+
+  test('keeps a displayed photo out of the disk cache', async () => {
+    await seedHaircutWithPhotos(1);
+
+    await renderScenario(context, 'Last hairstyle');
+
+    const photo = await findButton('Photo 1 of 1');
+    expect(photo.findByType(Image).props).toMatchObject({ cachePolicy: 'memory' });
   });
 });
 
 describe('viewer', () => {
-  it('opens at the pressed photo and steps to the next', async () => {
+  test('opens at the pressed photo', async () => {
     await seedHaircutWithPhotos(3);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
     await press('Edit Haircut');
 
     await press('Photo 2 of 3');
-    await screen.findByText('2 / 3');
+
+    expect(await screen.findByText('2 / 3')).toBeOnTheScreen();
+  });
+
+  test('steps to the last photo', async () => {
+    await seedHaircutWithPhotos(3);
+    await renderScenario(context, 'Last hairstyle');
+    await press('Edit Haircut');
+
+    await press('Photo 2 of 3');
     await press('Next photo');
 
     expect(screen.getByText('3 / 3')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
   });
 
-  it('updates the counter on a swipe', async () => {
+  test('updates the counter on a swipe', async () => {
     await seedHaircutWithPhotos(3);
-    await openLastHairstyle();
-    const photo = await findPhoto('Photo 1 of 3');
+    await renderScenario(context, 'Last hairstyle');
+    const photo = await findButton('Photo 1 of 3');
     const pageSize = { width: 750, height: 500 };
 
     fireEvent.scroll(photo, {
@@ -240,39 +254,22 @@ describe('viewer', () => {
 });
 
 describe('interruptions by the camera', () => {
-  it('keeps the draft and the photo through 40 seconds in the camera with the lock on', async () => {
-    await updateSettings(context.keyValueStore, { lockEnabled: true });
-    const finishPick = deferNextPick(context);
-    await openStyleEditor();
-    await enterText('Shop', 'Studio Nine');
-    await addPhoto();
-    context.authenticator.setResult('pending');
-
-    await spendTimeInBackground(40_000);
-    await act(async () => finishPick());
-    await screen.findByText('Fitfolio is locked');
-    await act(async () => context.authenticator.setResult('success'));
-
-    expect(await findPhoto('Photo 1 of 1')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Studio Nine');
-  });
-
-  it('deletes the stored draft on return from the camera', async () => {
+  test('deletes the stored draft on return from the camera', async () => {
     await openStyleEditor();
 
     await addPhoto();
 
-    await findPhoto('Photo 1 of 1');
+    await findButton('Photo 1 of 1');
     expect(await findEditorDraft(context.keyValueStore)).toBeNull();
   });
 
-  it('restores a styling draft with its earlier and pending photos after a kill', async () => {
+  test('restores a styling draft with its earlier and pending photos after a kill', async () => {
     await openStyleEditor();
     await enterText('Shop', 'Studio Nine');
     await addPhoto();
 
     await restartDuringPick();
-    await findPhoto('Photo 2 of 2');
+    await findButton('Photo 2 of 2');
     await saveEditor();
 
     expect(getStoredPhotoNames(context)).toHaveLength(2);
@@ -281,35 +278,35 @@ describe('interruptions by the camera', () => {
     ]);
   });
 
-  it('restores an invalid and incomplete brand draft after a kill', async () => {
+  test('restores an invalid and incomplete brand draft after a kill', async () => {
     await openBrandEditor();
     await enterText('Brand', 'Nike');
     await enterText('Price', 'abc');
 
     await restartDuringPick();
 
-    expect(await findPhoto('Photo 1 of 1')).toBeOnTheScreen();
+    expect(await findButton('Photo 1 of 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Nike');
     expect(screen.getByLabelText('Price')).toHaveDisplayValue('abc');
     expect(screen.getByRole('radio', { name: 'Shoes' })).toBeChecked();
   });
 
-  it('saves a restored edit to the same record', async () => {
+  test('saves a restored edit to the same record', async () => {
     await seedHaircutWithPhotos(1);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
     await press('Edit Haircut');
 
     await restartDuringPick();
-    await findPhoto('Photo 2 of 2');
+    await findButton('Photo 2 of 2');
     await saveEditor();
 
     expect(await listHaircuts()).toMatchObject([{ photoNames: getStoredPhotoNames(context) }]);
   });
 
-  it('asks before discarding a restored draft, and then leaves nothing behind', async () => {
+  test('asks before discarding a restored draft, and then leaves nothing behind', async () => {
     await openStyleEditor();
     await restartDuringPick();
-    await findPhoto('Photo 1 of 1');
+    await findButton('Photo 1 of 1');
 
     await press('Cancel');
     await press('Discard');

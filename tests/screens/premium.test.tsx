@@ -1,34 +1,29 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { BillingBehaviour } from '@/dev/billing.fake';
 import { unavailableBilling } from '@/services/device/unavailable-billing';
 import { hasPremium } from '@/services/entitlements';
-import { press, renderApp, spendTimeInBackground } from '@/tests/render-app';
-import { seedBrandRecord } from '@/tests/seed';
+import { silenceErrorLog } from '@/tests/support/error-log';
 import {
+  openSettings,
+  press,
+  pressTwice,
+  renderApp,
+  spendTimeInBackground,
+} from '@/tests/support/render-app';
+import { seedBrandRecord } from '@/tests/support/seed';
+import {
+  createPremiumContext,
   createTestContext,
   failStatements,
-  grantPremium,
   type TestContext,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-async function openSettings(seededContext?: TestContext) {
-  const context = await renderApp(seededContext);
-  await press('Settings', 'tab');
-  return context;
-}
 
 async function openPaywall(seededContext?: TestContext) {
   const context = await openSettings(seededContext);
   await press(/^Free plan/);
-  return context;
-}
-
-async function createPremiumContext() {
-  const context = await createTestContext();
-  await grantPremium(context);
   return context;
 }
 
@@ -85,7 +80,7 @@ describe('plans', () => {
   });
 
   test('offline, Retry loads the plans once the network is back', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    silenceErrorLog();
     const context = await createTestContext();
     context.billing.setBehaviour('networkError');
     await openPaywall(context);
@@ -98,7 +93,7 @@ describe('plans', () => {
   });
 
   test('the release Billing reports the store as unavailable and offers no purchase', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    silenceErrorLog();
     const context = await createTestContext();
     Object.assign(context.billing, unavailableBilling);
 
@@ -131,12 +126,8 @@ describe('purchase', () => {
   test('a double tap sends one request', async () => {
     const { billing } = await openPaywall();
     const purchase = jest.spyOn(billing, 'purchase');
-    const button = await screen.findByRole('button', { name: 'Start free month' });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressTwice('Start free month');
 
     await findPremiumRow();
     expect(purchase).toHaveBeenCalledTimes(1);
@@ -165,7 +156,7 @@ describe('purchase', () => {
   });
 
   test('a purchase that cannot be cached points to Restore', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    silenceErrorLog();
     const context = await openPaywall();
     failStatements(context, /into "entitlement"/);
 

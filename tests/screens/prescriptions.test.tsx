@@ -1,16 +1,18 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
-import { seedPrescription } from '@/tests/prescriptions';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { seedPrescription } from '@/tests/support/prescription-fixtures';
 import {
   enterText,
   longPress,
   openScenario,
   press,
   renderApp,
+  renderScenario,
   saveEditor,
-} from '@/tests/render-app';
-import { createTestContext, failStatements } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { createTestContext, failStatements } from '@/tests/support/test-context';
 
 const STORED_TEXTS = { sphereRight: '-2.25', cylinderRight: '-0.5', axisRight: '175' };
 
@@ -24,8 +26,7 @@ async function openNewPrescription() {
 async function openStoredPrescription({ sensitive } = { sensitive: false }) {
   const context = await createTestContext();
   await seedPrescription(context, STORED_TEXTS, { measuredAt: '2026-03-16', sensitive });
-  await renderApp(context);
-  await openScenario('Getting glasses');
+  await renderScenario(context, 'Getting glasses');
   return context;
 }
 
@@ -61,7 +62,7 @@ test('clearing the cylinder withdraws the request for its axis', async () => {
 });
 
 test('a failed save is shown and keeps the input', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  silenceErrorLog();
   const context = await openNewPrescription();
   await enterText('Sphere, right', '-1');
   failStatements(context, /^replace into/);

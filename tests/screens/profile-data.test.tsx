@@ -1,19 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 import { saveDetail, saveDocument, savePreference } from '@/services/profile-entries';
 import { createProfile } from '@/services/profiles';
-import { SELF } from '@/tests/builders';
+import { SELF } from '@/tests/support/builders';
+import { silenceErrorLog } from '@/tests/support/error-log';
 import {
   enterText,
   longPress,
   openScenario,
   press,
+  pressTwice,
   renderApp,
   saveEditor,
   setAppState,
-} from '@/tests/render-app';
-import { createTestContext, failStatements, grantPremium } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { createTestContext, failStatements, grantPremium } from '@/tests/support/test-context';
 
 const PHONE = '+44 7700 900142';
 
@@ -236,12 +238,8 @@ describe('preferences', () => {
     await openSeededScenario('Ordering drinks');
     await press('Add Allergy');
     await press('Shellfish');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressTwice('Save');
 
     expect(await screen.findAllByRole('button', { name: 'Allergy: Shellfish' })).toHaveLength(1);
   });
@@ -258,7 +256,7 @@ describe('preferences', () => {
   });
 
   test('a failed save is shown and keeps the text', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    silenceErrorLog();
     const context = await openSeededScenario('Ordering drinks');
     await press('Add a drink order');
     await enterText('What’s the order?', 'Mocha');

@@ -4,31 +4,30 @@ import { SELF_PROFILE_ID } from '@/constants/records';
 import type { ProfileInput } from '@/lib/schemas/profile';
 import { createProfile, listProfiles } from '@/services/profiles';
 import { updateSettings } from '@/services/settings';
+import { silenceErrorLog } from '@/tests/support/error-log';
 import {
   enterText,
   openScenario,
   press,
   renderApp,
+  renderScenario,
   saveEditor,
   spendTimeInBackground,
-} from '@/tests/render-app';
-import { seedBrandRecord, seedMeasurement } from '@/tests/seed';
+} from '@/tests/support/render-app';
+import { seedBrandRecord, seedMeasurement } from '@/tests/support/seed';
 import {
+  createLapsedContext,
   createTestContext,
-  expirePremium,
   failStatements,
   grantPremium,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 const CHILD: ProfileInput = { kind: 'child', displayName: 'Mia' };
 const PET: ProfileInput = { kind: 'pet', displayName: 'Biscuit' };
 
-async function createLapsedContext(input: ProfileInput) {
-  const context = await createTestContext();
-  await grantPremium(context);
-  const profileId = await createProfile(context.db, input);
-  await expirePremium(context);
-  return { context, profileId };
+async function createLapsedProfile(input: ProfileInput) {
+  const { context, seeded } = await createLapsedContext(({ db }) => createProfile(db, input));
+  return { context, profileId: seeded };
 }
 
 async function chooseInSwitcher(name: string | RegExp) {
@@ -98,7 +97,7 @@ describe('adding', () => {
   });
 
   test('a failed save is shown and keeps the name', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    silenceErrorLog();
     failStatements(await openNewProfileEditor(), /^insert into "profiles"/);
 
     await enterText('Name', 'Alex');
@@ -132,7 +131,7 @@ describe('the self profile', () => {
 
 describe('after a lapse', () => {
   test('switching profiles still works', async () => {
-    await renderApp((await createLapsedContext(CHILD)).context);
+    await renderApp((await createLapsedProfile(CHILD)).context);
 
     await chooseInSwitcher(/Mia/);
 
@@ -140,7 +139,7 @@ describe('after a lapse', () => {
   });
 
   test('adding a profile opens the Paywall', async () => {
-    await renderApp((await createLapsedContext(CHILD)).context);
+    await renderApp((await createLapsedProfile(CHILD)).context);
     await chooseInSwitcher(/Manage profiles/);
 
     await press('Add someone');
@@ -149,7 +148,7 @@ describe('after a lapse', () => {
   });
 
   test('a person cannot be changed into a pet', async () => {
-    await renderApp((await createLapsedContext(CHILD)).context);
+    await renderApp((await createLapsedProfile(CHILD)).context);
 
     await openProfileEditor(/^Mia/);
 
@@ -157,7 +156,7 @@ describe('after a lapse', () => {
   });
 
   test('deleting a profile names what goes with it, then deletes it', async () => {
-    const { context, profileId } = await createLapsedContext(CHILD);
+    const { context, profileId } = await createLapsedProfile(CHILD);
     const photoNames = [await context.photoStore.writePhoto(new Uint8Array([1]))];
     await seedMeasurement(context, {}, profileId);
     await seedBrandRecord(context, { photoNames }, profileId);
@@ -176,7 +175,7 @@ describe('after a lapse', () => {
 
 describe('a pet', () => {
   async function renderPetHome() {
-    await renderApp((await createLapsedContext(PET)).context);
+    await renderApp((await createLapsedProfile(PET)).context);
     await chooseInSwitcher(/Biscuit/);
     await findSwitcher('Biscuit');
   }
@@ -199,10 +198,9 @@ describe('a pet', () => {
 });
 
 test('an open editor saves to the profile that it was opened for', async () => {
-  const { context, profileId } = await createLapsedContext(CHILD);
+  const { context, profileId } = await createLapsedProfile(CHILD);
   await updateSettings(context.keyValueStore, { activeProfileId: profileId });
-  await renderApp(context);
-  await openScenario('Buying shoes');
+  await renderScenario(context, 'Buying shoes');
   await press('New brand record');
   await enterText('Brand', 'Clarks');
   await enterText('Size', '27');

@@ -1,19 +1,26 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listScenarios, saveCustomScenario } from '@/services/scenarios';
-import { enterText, openScenario, press, renderApp, saveEditor } from '@/tests/render-app';
-import { seedBrandRecord, seedMeasurement } from '@/tests/seed';
+import { silenceErrorLog } from '@/tests/support/error-log';
 import {
+  enterText,
+  press,
+  renderApp,
+  renderScenario,
+  saveEditor,
+} from '@/tests/support/render-app';
+import { seedBrandRecord, seedMeasurement } from '@/tests/support/seed';
+import {
+  createLapsedContext,
   createTestContext,
-  expirePremium,
   failStatements,
   grantPremium,
   type TestContext,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 // The test renderer has no native view tags, so Reanimated warns about the scroll view's ref.
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  silenceErrorLog();
 });
 
 async function openManager(seededContext?: TestContext) {
@@ -30,16 +37,15 @@ async function openNewScenarioEditor() {
   return context;
 }
 
-async function createLapsedContext() {
-  const context = await createTestContext();
-  await grantPremium(context);
-  await saveCustomScenario(context.db, undefined, {
-    title: 'Ski trip',
-    icon: 'ski',
-    fieldKeys: ['footLength', 'shoeSizeEu'],
-    recordTypes: ['shoes'],
-  });
-  await expirePremium(context);
+async function createLapsedScenario() {
+  const { context } = await createLapsedContext(({ db }) =>
+    saveCustomScenario(db, undefined, {
+      title: 'Ski trip',
+      icon: 'ski',
+      fieldKeys: ['footLength', 'shoeSizeEu'],
+      recordTypes: ['shoes'],
+    }),
+  );
   return context;
 }
 
@@ -135,13 +141,11 @@ describe('a new scenario', () => {
 
 describe('a custom scenario, after a lapse', () => {
   test('shows its fields, estimates and records, and no others', async () => {
-    const context = await createLapsedContext();
+    const context = await createLapsedScenario();
     await seedMeasurement(context);
     await seedBrandRecord(context);
     await seedBrandRecord(context, { brand: 'Uniqlo', itemType: 'tops' });
-    await renderApp(context);
-
-    await openScenario('Ski trip');
+    await renderScenario(context, 'Ski trip');
 
     expect(await screen.findByRole('button', { name: /^Nike · 39/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Foot length, 245 mm' })).toBeOnTheScreen();
@@ -150,7 +154,7 @@ describe('a custom scenario, after a lapse', () => {
   });
 
   test('can be renamed', async () => {
-    await openManager(await createLapsedContext());
+    await openManager(await createLapsedScenario());
     await press('Edit Ski trip');
 
     await enterText('Title', 'Winter holiday');
@@ -160,7 +164,7 @@ describe('a custom scenario, after a lapse', () => {
   });
 
   test('can be deleted', async () => {
-    await openManager(await createLapsedContext());
+    await openManager(await createLapsedScenario());
     await press('Edit Ski trip');
 
     await press('Delete scenario');

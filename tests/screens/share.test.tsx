@@ -1,19 +1,24 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { Image } from 'expo-image';
 
 import { ShareCard } from '@/components/share/share-card';
+import { FREE_RECORD_LIMIT } from '@/constants/limits';
 import { MAX_CARD_HEIGHT } from '@/constants/share-templates';
+import { SHARE_TIMEOUT_MS } from '@/hooks/use-share-actions';
 import { listCustomTemplates } from '@/services/share-templates';
+import { silenceErrorLog } from '@/tests/support/error-log';
 import {
   enterText,
   openScenario,
   press,
+  pressTwice,
   renderApp,
+  renderScenario,
   saveEditor,
   spendTimeInBackground,
-} from '@/tests/render-app';
-import { seedMeasurement, seedStyleRecord } from '@/tests/seed';
+} from '@/tests/support/render-app';
+import { seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
 import {
   findCheckbox,
   openShareBuilder,
@@ -22,13 +27,13 @@ import {
   seedContactDetails,
   seedCustomTemplate,
   toggleField,
-} from '@/tests/share-builder';
+} from '@/tests/support/share-actions';
 import {
   createTestContext,
   expirePremium,
   failStatements,
   grantPremium,
-} from '@/tests/test-context';
+} from '@/tests/support/test-context';
 
 const GIFT_TEXT = 'Gift sizes\nJanuary 2027\n\nTop size: M\nRing size: US 6';
 
@@ -56,10 +61,6 @@ async function openGiftPreview({ isPremium = false } = {}) {
 
 function getShareButton() {
   return screen.getByRole('button', { name: 'Share' });
-}
-
-function silenceErrorLog() {
-  jest.spyOn(console, 'warn').mockImplementation();
 }
 
 describe('steps', () => {
@@ -121,6 +122,25 @@ describe('steps', () => {
     expect(await findCheckbox('Last visit')).toHaveTextContent(/Nails · 10 Jan 2027/);
   });
 
+  test('the empty stylist template opens the Paywall at the free limit', async () => {
+    const context = await createTestContext();
+    for (let count = 0; count < FREE_RECORD_LIMIT; count += 1) await seedStyleRecord(context);
+    await openShareBuilder(context, 'Last nails');
+    await press('For my stylist');
+
+    await press('Add a visit');
+
+    expect(await screen.findByText(/used all 10 free styling records/)).toBeOnTheScreen();
+  });
+
+  test('Telling others my preferences opens the builder from its footer', async () => {
+    await renderScenario(await createTestContext(), 'Telling others my preferences');
+
+    await press('Choose what to share');
+
+    expect(await screen.findByText('What’s it for?')).toBeOnTheScreen();
+  });
+
   test('a failed read can be retried', async () => {
     silenceErrorLog();
     const context = await renderApp();
@@ -137,14 +157,28 @@ describe('steps', () => {
 });
 
 describe('text', () => {
-  test('the previewed text is shared, without a biometric check or a claim of success', async () => {
-    const { shareSheet, authenticator } = await openGiftPreview();
+  test('the previewed text is shared', async () => {
+    const context = await openGiftPreview();
 
     await press('Share');
 
     expect(screen.getByText(GIFT_TEXT)).toBeOnTheScreen();
-    expect(shareSheet.sharedTexts).toEqual([GIFT_TEXT]);
-    expect(authenticator.prompts).toEqual([]);
+    expect(context.shareSheet.sharedTexts).toEqual([GIFT_TEXT]);
+  });
+
+  test('text without a sensitive field needs no biometric check', async () => {
+    const context = await openGiftPreview();
+
+    await press('Share');
+
+    expect(context.authenticator.prompts).toEqual([]);
+  });
+
+  test('a share is not reported as a success', async () => {
+    await openGiftPreview();
+
+    await press('Share');
+
     expect(screen.queryByText(/Shared/)).toBeNull();
   });
 
@@ -159,10 +193,7 @@ describe('text', () => {
   test('a double tap opens one share sheet', async () => {
     const { shareSheet } = await openGiftPreview();
 
-    await act(async () => {
-      fireEvent.press(getShareButton());
-      fireEvent.press(getShareButton());
-    });
+    await pressTwice('Share');
 
     expect(shareSheet.sharedTexts).toHaveLength(1);
   });
@@ -170,12 +201,13 @@ describe('text', () => {
   test('Share works again after a share that never settles', async () => {
     const { shareSheet } = await openGiftPreview();
     jest.spyOn(shareSheet, 'shareText').mockReturnValueOnce(new Promise(() => undefined));
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     await press('Share');
 
-    await waitFor(() => {
-      fireEvent.press(getShareButton());
-      expect(shareSheet.sharedTexts).toEqual([GIFT_TEXT]);
-    });
+    await act(async () => jest.advanceTimersByTime(SHARE_TIMEOUT_MS));
+    await press('Share');
+
+    expect(shareSheet.sharedTexts).toEqual([GIFT_TEXT]);
   });
 
   test('a share sheet that fails to open is reported', async () => {
@@ -301,7 +333,7 @@ describe('custom templates', () => {
 
     await press(/New template/);
 
-    expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: /^Make share templates/ })).toBeOnTheScreen();
   });
 
   test('a new template offers the chosen fields', async () => {

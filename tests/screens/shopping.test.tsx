@@ -4,14 +4,15 @@ import { notificationAsync } from 'expo-haptics';
 
 import {
   enterText,
+  findButton,
   longPress,
-  openScenario,
   press,
   renderApp,
+  renderScenario,
   saveEditor,
-} from '@/tests/render-app';
-import { seedMeasurement } from '@/tests/seed';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 const EU_ESTIMATE = 'Shoe size, ≈ EU 38.5 (estimated)';
 
@@ -20,11 +21,6 @@ let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
-
-async function openShoes() {
-  await renderApp(context);
-  await openScenario('Buying shoes');
-}
 
 describe('Home', () => {
   test('shows a main size without a tap', async () => {
@@ -82,7 +78,7 @@ describe('the quick start', () => {
 describe('estimates', () => {
   test('include the US size once the sizing group is chosen', async () => {
     await seedMeasurement(context);
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
 
     await press('Women', 'radio');
 
@@ -94,14 +90,14 @@ describe('estimates', () => {
   test('name their input and their chart', async () => {
     await seedMeasurement(context);
 
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
 
     expect(await screen.findByText('From foot length, by the ISO 19407 chart.')).toBeOnTheScreen();
   });
 
   test('stay marked on the clipboard', async () => {
     await seedMeasurement(context);
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
 
     await longPress(EU_ESTIMATE);
 
@@ -111,7 +107,7 @@ describe('estimates', () => {
   test('are masked while their input is private', async () => {
     await seedMeasurement(context, { sensitive: true });
 
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
 
     await screen.findByRole('button', { name: 'Shoe size, EU, hidden' });
     expect(screen.queryByText(/38\.5|245/)).toBeNull();
@@ -119,7 +115,7 @@ describe('estimates', () => {
 
   test('are revealed together with their input', async () => {
     await seedMeasurement(context, { sensitive: true });
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
 
     await press('Foot length, hidden');
 
@@ -129,7 +125,7 @@ describe('estimates', () => {
 
 test('copying a value plays a haptic', async () => {
   await seedMeasurement(context);
-  await openShoes();
+  await renderScenario(context, 'Buying shoes');
 
   await longPress('Foot length, 245 mm');
 
@@ -139,7 +135,7 @@ test('copying a value plays a haptic', async () => {
 describe('the full-screen card', () => {
   test('shows a value', async () => {
     await seedMeasurement(context);
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
 
     await press('Show Foot length full screen');
 
@@ -149,7 +145,7 @@ describe('the full-screen card', () => {
 
   test('keeps an estimate marked', async () => {
     await seedMeasurement(context);
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
 
     await press(EU_ESTIMATE);
 
@@ -161,7 +157,7 @@ describe('the full-screen card', () => {
   test('withholds a private value when the check is cancelled', async () => {
     await seedMeasurement(context, { sensitive: true });
     context.authenticator.setResult('cancelled');
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
 
     await press('Show Foot length full screen');
 
@@ -173,7 +169,7 @@ describe('the full-screen card', () => {
 describe('the size converter', () => {
   beforeEach(async () => {
     await seedMeasurement(context, { fieldKey: 'shoeSizeUk', value: '6' });
-    await openShoes();
+    await renderScenario(context, 'Buying shoes');
     await press('Size converter');
   });
 
@@ -195,5 +191,22 @@ describe('the size converter', () => {
     await enterText('Size on the label', '99');
 
     expect(screen.getByText(/isn’t on the chart, which runs from/)).toBeOnTheScreen();
+  });
+});
+
+describe('Travelling abroad', () => {
+  beforeEach(async () => {
+    await seedMeasurement(context);
+    await renderScenario(context, 'Travelling abroad');
+  });
+
+  test('shows the estimates', async () => {
+    expect(await findButton(EU_ESTIMATE)).toBeOnTheScreen();
+  });
+
+  test('opens the converter', async () => {
+    await press('Size converter');
+
+    expect(await screen.findByRole('heading', { name: 'Size converter' })).toBeOnTheScreen();
   });
 });

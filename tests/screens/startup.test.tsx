@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { mountApp, openScenario, press, renderApp } from '@/tests/render-app';
-import { seedMeasurement } from '@/tests/seed';
-import { createTestContext, failStatements, type TestContext } from '@/tests/test-context';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import {
+  mountApp,
+  openScenario,
+  press,
+  renderApp,
+  renderScenario,
+} from '@/tests/support/render-app';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, failStatements, type TestContext } from '@/tests/support/test-context';
 
 let context: TestContext;
 
 beforeEach(async () => {
   context = await createTestContext();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceErrorLog();
 });
 
 test('a database that will not open shows an error screen, and Retry opens it', async () => {
@@ -42,12 +49,10 @@ test('a failed read shows an error instead of an empty list, and Retry reads aga
 });
 
 test('an error while rendering shows the error screen', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  silenceErrorLog('error');
   await seedMeasurement(context);
   await context.connection.runAsync(`update measurements set measuredAt = 'corrupt'`, []);
-  await renderApp(context);
-
-  await openScenario('Buying shoes');
+  await renderScenario(context, 'Buying shoes');
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
 });

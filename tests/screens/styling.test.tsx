@@ -1,21 +1,23 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { FREE_RECORD_LIMIT, MAX_NAME_LENGTH } from '@/constants/limits';
 import { STYLE_CATEGORIES } from '@/constants/records';
 import { listStyleRecords } from '@/services/style-records';
-import { SELF } from '@/tests/builders';
+import { SELF } from '@/tests/support/builders';
+import { silenceErrorLog } from '@/tests/support/error-log';
 import {
   enterText,
   longPress,
   openScenario,
   press,
+  pressTwice,
   renderApp,
+  renderScenario,
   saveEditor,
-} from '@/tests/render-app';
-import { seedStyleRecord } from '@/tests/seed';
-import { getStoredPhotoNames, seedPhoto } from '@/tests/seed-photos';
-import { createTestContext, failStatements, type TestContext } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { getStoredPhotoNames, seedPhoto, seedStyleRecord } from '@/tests/support/seed';
+import { createTestContext, failStatements, type TestContext } from '@/tests/support/test-context';
 
 const COLOUR_RECORD = {
   category: 'colour',
@@ -35,11 +37,6 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function openLastHairstyle() {
-  await renderApp(context);
-  await openScenario('Last hairstyle');
-}
-
 async function listRecords() {
   return (await listStyleRecords(context.db, { ...SELF, categories: STYLE_CATEGORIES })).items;
 }
@@ -49,11 +46,11 @@ async function seedRecords(recordCount: number, category: 'haircut' | 'outfit' =
 }
 
 describe('last look', () => {
-  it('shows the latest record in full and earlier ones as rows', async () => {
+  test('shows the latest record in full and earlier ones as rows', async () => {
     await seedStyleRecord(context, COLOUR_RECORD);
     await seedStyleRecord(context, { date: '2026-10-02', shop: 'Old Barber' });
 
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
 
     expect(await screen.findByText('5 Dec 2026 · 5 weeks ago')).toBeOnTheScreen();
     expect(screen.getByLabelText('4 out of 5 stars')).toBeOnTheScreen();
@@ -63,9 +60,9 @@ describe('last look', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the next-time note full screen', async () => {
+  test('shows the next-time note full screen', async () => {
     await seedStyleRecord(context, COLOUR_RECORD);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
 
     await press('Next time: Half a tone cooler');
 
@@ -73,17 +70,17 @@ describe('last look', () => {
     expect(screen.getByText('Half a tone cooler')).toBeOnTheScreen();
   });
 
-  it('copies the details on a long press', async () => {
+  test('copies the details on a long press', async () => {
     await seedStyleRecord(context, COLOUR_RECORD);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
 
     await longPress(/^Shop: Studio Nine/);
 
     expect(await getStringAsync()).toBe('Shop: Studio Nine\nStylist: Jo\nColour code: 7/43');
   });
 
-  it('shows a failed read as an error instead of the empty state', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
+  test('shows a failed read as an error instead of the empty state', async () => {
+    silenceErrorLog();
     await renderApp(context);
     await screen.findByRole('button', { name: /^Last hairstyle,/ });
     failStatements(context, /from "styleRecords"/);
@@ -96,8 +93,8 @@ describe('last look', () => {
 });
 
 describe('editor', () => {
-  it('stores every field', async () => {
-    await openLastHairstyle();
+  test('stores every field', async () => {
+    await renderScenario(context, 'Last hairstyle');
     await press('Add a look');
 
     await press('Perm', 'radio');
@@ -123,10 +120,10 @@ describe('editor', () => {
     ]);
   });
 
-  it('suggests a shop once, in its latest spelling', async () => {
+  test('suggests a shop once, in its latest spelling', async () => {
     await seedStyleRecord(context, { date: '2026-01-01', shop: 'STUDIO NINE' });
     await seedStyleRecord(context, { date: '2026-06-01', shop: 'Studio Nine' });
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
     await press('New record');
 
     await enterText('Shop', 'stu');
@@ -135,9 +132,9 @@ describe('editor', () => {
     expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Studio Nine');
   });
 
-  it('clears the rating when the selected star is pressed', async () => {
+  test('clears the rating when the selected star is pressed', async () => {
     await seedStyleRecord(context, COLOUR_RECORD);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
     await press('Edit Colour');
 
     await press('4 stars', 'radio');
@@ -146,9 +143,9 @@ describe('editor', () => {
     expect(await listRecords()).toMatchObject([{ satisfaction: null }]);
   });
 
-  it('keeps a shop name that is too long, with a message', async () => {
+  test('keeps a shop name that is too long, with a message', async () => {
     const shop = 'x'.repeat(MAX_NAME_LENGTH + 1);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
     await press('Add a look');
 
     await enterText('Shop', shop);
@@ -158,23 +155,19 @@ describe('editor', () => {
     expect(screen.getByLabelText('Shop')).toHaveDisplayValue(shop);
   });
 
-  it('stores one record on a double tap', async () => {
-    await openLastHairstyle();
+  test('stores one record on a double tap', async () => {
+    await renderScenario(context, 'Last hairstyle');
     await press('Add a look');
-    const saveButton = await screen.findByRole('button', { name: 'Save' });
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressTwice('Save');
 
     await screen.findByText('Same again');
     expect(await listRecords()).toHaveLength(1);
   });
 
-  it('stays open with its input after a failed write', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
-    await openLastHairstyle();
+  test('stays open with its input after a failed write', async () => {
+    silenceErrorLog();
+    await renderScenario(context, 'Last hairstyle');
     await press('Add a look');
     await enterText('Shop', 'Studio Nine');
     failStatements(context, /^insert into "styleRecords"/);
@@ -185,9 +178,9 @@ describe('editor', () => {
     expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Studio Nine');
   });
 
-  it('deletes the record and its photo files after a confirmation', async () => {
+  test('deletes the record and its photo files after a confirmation', async () => {
     await seedStyleRecord(context, { ...COLOUR_RECORD, photoNames: [await seedPhoto(context)] });
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
     await press('Edit Colour');
 
     await press('Delete record');
@@ -198,9 +191,9 @@ describe('editor', () => {
     expect(getStoredPhotoNames(context)).toEqual([]);
   });
 
-  it('shows the limit sheet after the last free record is saved', async () => {
+  test('shows the limit sheet after the last free record is saved', async () => {
     await seedRecords(FREE_RECORD_LIMIT - 1);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
     await press('New record');
     await screen.findByText('9 of 10 free styling records used');
 
@@ -211,10 +204,10 @@ describe('editor', () => {
 });
 
 describe('Same again', () => {
-  it('creates a record for today without the photos, rating and next-time note', async () => {
+  test('creates a record for today without the photos, rating and next-time note', async () => {
     const photoNames = [await seedPhoto(context)];
     await seedStyleRecord(context, { ...COLOUR_RECORD, photoNames });
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
 
     await press('Same again');
     await saveEditor();
@@ -231,9 +224,9 @@ describe('Same again', () => {
     ]);
   });
 
-  it('shows the next-time note of the source record', async () => {
+  test('shows the next-time note of the source record', async () => {
     await seedStyleRecord(context, COLOUR_RECORD);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
 
     await press('Same again');
 
@@ -242,9 +235,9 @@ describe('Same again', () => {
     ).toBeOnTheScreen();
   });
 
-  it('opens the Paywall at the free limit', async () => {
+  test('opens the Paywall at the free limit', async () => {
     await seedRecords(FREE_RECORD_LIMIT);
-    await openLastHairstyle();
+    await renderScenario(context, 'Last hairstyle');
 
     await press('Same again');
 
@@ -253,9 +246,8 @@ describe('Same again', () => {
 });
 
 describe('outfits in Buying clothes', () => {
-  it('adds an outfit', async () => {
-    await renderApp(context);
-    await openScenario('Buying clothes');
+  test('adds an outfit', async () => {
+    await renderScenario(context, 'Buying clothes');
 
     await press('Add Outfit');
     await saveEditor();
@@ -263,10 +255,9 @@ describe('outfits in Buying clothes', () => {
     expect(await screen.findByRole('button', { name: 'Outfit, Today' })).toBeOnTheScreen();
   });
 
-  it('shows two outfits until more are requested', async () => {
+  test('shows two outfits until more are requested', async () => {
     await seedRecords(5, 'outfit');
-    await renderApp(context);
-    await openScenario('Buying clothes');
+    await renderScenario(context, 'Buying clothes');
     expect(await screen.findAllByRole('button', { name: /^Outfit,/ })).toHaveLength(2);
 
     await press('Show more');

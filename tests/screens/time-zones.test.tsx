@@ -2,13 +2,20 @@
 import { screen } from '@testing-library/react-native';
 
 import type { NoticePeriod } from '@/constants/records';
-import { getToday } from '@/lib/calendar-date';
+import { getToday, toCalendarDate } from '@/lib/calendar-date';
 import { getExpiry } from '@/lib/document-expiry';
-import { formatPickerDate, parsePickerDates } from '@/services/device/picker-dates';
+import { parsePickerDates } from '@/services/device/picker-dates';
 import { saveDetail, saveDocument } from '@/services/profile-entries';
-import { SELF } from '@/tests/builders';
-import { enterText, openScenario, press, renderApp, saveEditor } from '@/tests/render-app';
-import { createTestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import {
+  enterText,
+  openScenario,
+  press,
+  renderApp,
+  renderScenario,
+  saveEditor,
+} from '@/tests/support/render-app';
+import { createTestContext } from '@/tests/support/test-context';
 
 declare function setTimeZone(timeZone: string): void;
 
@@ -33,7 +40,7 @@ describe.each(TIME_ZONES)('in $timeZone', ({ timeZone, offsetMinutes, boundaryTi
   });
 
   test('a date picked near midnight is the local calendar day', () => {
-    expect(formatPickerDate(new Date(boundaryTime))).toBe('2027-01-10');
+    expect(toCalendarDate(new Date(boundaryTime))).toBe('2027-01-10');
   });
 
   test('the picker opens on the stored day', () => {
@@ -65,8 +72,7 @@ describe.each(TIME_ZONES)('in $timeZone', ({ timeZone, offsetMinutes, boundaryTi
   test('a birthday is displayed on its own day', async () => {
     const context = await createTestContext();
     await saveDetail(context.db, SELF, { key: 'birthday', value: '1990-04-07' });
-    await renderApp(context);
-    await openScenario('Filling in basic details');
+    await renderScenario(context, 'Filling in basic details');
 
     await press('Birthday, hidden');
 

@@ -2,10 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
 import { updateSettings } from '@/services/settings';
-import { setDeviceLocale } from '@/tests/device-locale';
-import { enterText, mountApp, press, renderApp } from '@/tests/render-app';
-import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/seed';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+import { setDeviceLocale } from '@/tests/support/device-locale';
+import { enterText, findButton, mountApp, press, renderApp } from '@/tests/support/render-app';
+import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 let context: TestContext;
 
@@ -17,10 +17,6 @@ async function renderChineseApp() {
   setDeviceLocale('zh-Hant-TW');
   mountApp(context);
   await screen.findByText('情境');
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 describe('Home', () => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, test } from '@/tests/e2e/support/preview';
-import { openShareBuilder, pressButton } from '@/tests/e2e/support/share-builder';
+import { expect, openApp, pressButton, test } from '@/tests/e2e/support/preview';
+import { openShareBuilder } from '@/tests/e2e/support/share-builder';
 import { captureScreen } from '@/tests/screenshots/support/capture-screen';
 
 async function previewCard(page: Page) {

@@ -2,14 +2,10 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, test } from '@/tests/e2e/support/preview';
+import { expect, openApp, pressButton, test } from '@/tests/e2e/support/preview';
 import { captureScreen } from '@/tests/screenshots/support/capture-screen';
 
 const PHOTO_PATH = path.resolve(__dirname, '../../assets/images/icon.png');
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function addLibraryPhoto(page: Page): Promise<void> {
   await pressButton(page, 'Add photo');

@@ -1,4 +1,4 @@
-import { setDeviceLocale } from '@/tests/device-locale';
+import { setDeviceLocale } from '@/tests/support/device-locale';
 
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 

@@ -1,8 +1,3 @@
-// jest-expo's generated native mocks return undefined, which is not a usable id.
-jest.mock('expo-crypto', () => ({
-  randomUUID: jest.requireActual<typeof import('node:crypto')>('node:crypto').randomUUID,
-}));
-
 jest.mock('expo-clipboard', () => {
   let clipboardText = '';
   return {

@@ -1,3 +1,6 @@
+// Must precede the import of Testing Library.
+import '@/tests/setup/unmount-app';
+
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 

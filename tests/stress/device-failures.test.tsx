@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { createFixtureContext, t, takeSnapshot } from '@/tests/backup-helpers';
-import { addPhoto } from '@/tests/pick-photos';
-import { longPress, openScenario, press, renderApp } from '@/tests/render-app';
-import type { TestContext } from '@/tests/test-context';
+import { createFixtureContext, t, takeSnapshot } from '@/tests/support/backup-helpers';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { addPhoto } from '@/tests/support/pick-photos';
+import { longPress, openScenario, press, renderApp } from '@/tests/support/render-app';
+import type { TestContext } from '@/tests/support/test-context';
 
 type DeviceFailure = {
   call: string;
@@ -75,7 +76,7 @@ const FAILURES: DeviceFailure[] = [
 test.each(FAILURES)(
   'a failure of $call is reported and changes nothing',
   async ({ call, getMock, runAction, message }) => {
-    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    silenceErrorLog();
     const context = await renderApp(await createFixtureContext());
     const initialSnapshot = await takeSnapshot(context);
     getMock(context).mockImplementationOnce(() => {

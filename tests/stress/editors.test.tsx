@@ -1,15 +1,23 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { exportFile, importContent, t } from '@/tests/backup-helpers';
-import { addPhoto } from '@/tests/pick-photos';
-import { enterText, openScenario, press, renderApp, saveEditor } from '@/tests/render-app';
-import { EDITORS, fillEditor, listRows, pressTwice } from '@/tests/stress/support/editors';
+import { EDITORS, fillEditor, listRows } from '@/tests/stress/support/editors';
 import { deferWrites, WRITE_PATTERN } from '@/tests/stress/support/inject-failure';
 import { createUnusualText } from '@/tests/stress/support/unusual-text';
-import { createTestContext, failStatements } from '@/tests/test-context';
+import { exportFile, importContent, t } from '@/tests/support/backup-helpers';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { addPhoto } from '@/tests/support/pick-photos';
+import {
+  enterText,
+  openScenario,
+  press,
+  pressTwice,
+  renderApp,
+  saveEditor,
+} from '@/tests/support/render-app';
+import { createTestContext, failStatements } from '@/tests/support/test-context';
 
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  silenceErrorLog();
 });
 
 describe.each(Object.entries(EDITORS))('the %s editor', (_name, editor) => {
@@ -75,6 +83,7 @@ test.each(TEXT_EDITORS)(
     const newPhone = await createTestContext();
 
     await saveEditor();
+    screen.unmount();
     await importContent(newPhone, (await exportFile(context)).getBytes());
 
     expect((await listRows(newPhone, editor)).flatMap(Object.values)).toContain(editor.text);

@@ -2,17 +2,19 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { saveDetail, savePreference } from '@/services/profile-entries';
 import { getSettings } from '@/services/settings';
-import { createFixtureContext, readFixture, t } from '@/tests/backup-helpers';
-import { SELF } from '@/tests/builders';
-import { enterText, openScenario, press, renderApp } from '@/tests/render-app';
-import { getStoredPhotoNames } from '@/tests/seed-photos';
-import { pressTwice } from '@/tests/stress/support/editors';
-import { createTestContext, type TestContext } from '@/tests/test-context';
-
-async function openSettings(context: TestContext) {
-  await renderApp(context);
-  await press('Settings', 'tab');
-}
+import { createFixtureContext, readFixture, t } from '@/tests/support/backup-helpers';
+import { SELF } from '@/tests/support/builders';
+import {
+  enterText,
+  openScenario,
+  openSettings,
+  press,
+  pressTwice,
+  renderApp,
+  renderScenario,
+} from '@/tests/support/render-app';
+import { getStoredPhotoNames } from '@/tests/support/seed';
+import { createTestContext } from '@/tests/support/test-context';
 
 describe('a double tap', () => {
   test.each([
@@ -117,8 +119,7 @@ describe('a tap on a second row that arrives after the first row’s editor has 
     const context = await createTestContext();
     await savePreference(context.db, SELF, { category: 'allergy', text: 'Peanuts' });
     await savePreference(context.db, SELF, { category: 'allergy', text: 'Sesame' });
-    await renderApp(context);
-    await openScenario('Ordering drinks');
+    await renderScenario(context, 'Ordering drinks');
 
     await pressBothRows(/: Peanuts$/, /: Sesame$/);
 

@@ -4,7 +4,8 @@ import { Image } from 'expo-image';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SIZE_LENGTH } from '@/constants/limits';
 import { getStyleRecord } from '@/services/style-records';
-import { t } from '@/tests/backup-helpers';
+import { createUnusualText } from '@/tests/stress/support/unusual-text';
+import { t } from '@/tests/support/backup-helpers';
 import {
   enterText,
   longPress,
@@ -12,10 +13,9 @@ import {
   press,
   renderApp,
   saveEditor,
-} from '@/tests/render-app';
-import { seedBrandRecord, seedStyleRecord } from '@/tests/seed';
-import { createUnusualText } from '@/tests/stress/support/unusual-text';
-import { createTestContext, grantPremium } from '@/tests/test-context';
+} from '@/tests/support/render-app';
+import { seedBrandRecord, seedStyleRecord } from '@/tests/support/seed';
+import { createTestContext, grantPremium } from '@/tests/support/test-context';
 
 describe('the longest emoji and right-to-left text', () => {
   const BRAND = createUnusualText(MAX_NAME_LENGTH);

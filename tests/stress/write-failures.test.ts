@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 
-import { takeSnapshot } from '@/tests/backup-helpers';
-import { seedBrandRecord } from '@/tests/seed';
 import { failCall } from '@/tests/stress/support/inject-failure';
 import { createWriteContext, WRITES } from '@/tests/stress/support/writes';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+import { takeSnapshot } from '@/tests/support/backup-helpers';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import { seedBrandRecord } from '@/tests/support/seed';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  silenceErrorLog();
 });
 
 /**

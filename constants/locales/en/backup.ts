@@ -76,7 +76,7 @@ export const backup = {
     fileChecked: 'Checked and ready to import',
     inFile: 'In file',
     onPhone: 'On phone',
-    comparison: '{{name}}: {{fileCount}} in the file, {{phoneCount}} on this phone',
+    comparison: '{{name}}: {{fileCount}} in the file, {{storedCount}} on this phone',
     replaces:
       'Everything on this phone will be replaced by this file, photos included. Your app lock and your plan stay as they are.',
     nothingToLose: 'Your notebook is empty, so nothing is lost.',

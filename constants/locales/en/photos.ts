@@ -13,12 +13,8 @@ export const photos = {
   next: 'Next photo',
   missing: 'This photo is no longer on this phone',
   limitReached: 'A record holds {{limit}} photos. Remove one to add another.',
-  denied: {
-    camera:
-      'Fitfolio isn’t allowed to use the camera. You can allow it in Settings, or save without a photo.',
-    library:
-      'Fitfolio isn’t allowed to see your photos. You can allow it in Settings, or save without a photo.',
-  },
+  cameraDenied:
+    'Fitfolio isn’t allowed to use the camera. You can allow it in Settings, or save without a photo.',
   openSettings: 'Open Settings',
   openSettingsFailed: 'Settings couldn’t be opened. You’ll find Fitfolio there under your apps.',
   stillAdding: 'Your photos are still being added. Save again in a moment.',

@@ -58,15 +58,6 @@ export const share = {
   },
   prescription: {
     eyes: { right: 'Right', left: 'Left' },
-    columns: {
-      sphere: 'SPH',
-      cylinder: 'CYL',
-      axis: 'AXIS',
-      add: 'ADD',
-      power: 'PWR',
-      baseCurve: 'BC',
-      diameter: 'DIA',
-    },
     cell: '{{column}} {{value}}',
   },
   content: {

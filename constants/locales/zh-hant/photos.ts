@@ -15,10 +15,7 @@ export const photos: typeof en.photos = {
   next: '下一張',
   missing: '這張照片已不在手機上',
   limitReached: '每筆紀錄最多 {{limit}} 張照片，請先移除一張再加入。',
-  denied: {
-    camera: 'Fitfolio 沒有使用相機的權限。你可以到「設定」開啟，或不加照片直接儲存。',
-    library: 'Fitfolio 沒有取用照片的權限。你可以到「設定」開啟，或不加照片直接儲存。',
-  },
+  cameraDenied: 'Fitfolio 沒有使用相機的權限。你可以到「設定」開啟，或不加照片直接儲存。',
   openSettings: '開啟設定',
   openSettingsFailed: '無法開啟「設定」。請自行前往，在 App 列表中找到 Fitfolio。',
   stillAdding: '照片還在加入中，請稍候再儲存。',

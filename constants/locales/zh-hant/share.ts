@@ -60,15 +60,6 @@ export const share: typeof en.share = {
   },
   prescription: {
     eyes: { right: '右眼', left: '左眼' },
-    columns: {
-      sphere: 'SPH',
-      cylinder: 'CYL',
-      axis: 'AXIS',
-      add: 'ADD',
-      power: 'PWR',
-      baseCurve: 'BC',
-      diameter: 'DIA',
-    },
     cell: '{{column}} {{value}}',
   },
   content: {

@@ -78,3 +78,8 @@ export async function setAppState(page: Page, appState: 'active' | 'background')
     appState === 'active' ? 'visible' : 'hidden',
   );
 }
+
+/** A string must equal the whole name. Of several matches, the last is the topmost. */
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}

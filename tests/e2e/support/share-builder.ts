@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
+import { pressButton } from '@/tests/e2e/support/preview';
 
 /** From Home, through the header of a scenario. */
 export async function openShareBuilder(page: Page, scenarioTitle: string): Promise<void> {

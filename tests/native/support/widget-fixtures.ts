@@ -10,6 +10,6 @@ const ROWS: WidgetRow[] = [
   { fieldKey: 'hips', label: 'Hips', value: '95 cm' },
 ];
 
-export function buildWidgetContent(rowCount: number): WidgetContent {
+export function buildWidgetFixture(rowCount: number): WidgetContent {
   return { rows: ROWS.slice(0, rowCount), emptyHint: EMPTY_HINT };
 }

@@ -1,11 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 import { SELF_PROFILE_ID } from '@/constants/records';
 import type { Tables } from '@/services/database/tables';
-import { t } from '@/tests/backup-helpers';
-import { enterText, openScenario, press, renderApp } from '@/tests/render-app';
-import { createTestContext, grantPremium, type TestContext } from '@/tests/test-context';
+import { t } from '@/tests/support/backup-helpers';
+import { enterText, openScenario, press, renderApp } from '@/tests/support/render-app';
+import { createTestContext, grantPremium, type TestContext } from '@/tests/support/test-context';
 
 export type EditorFlow = {
   table: Exclude<keyof Tables, 'entitlement'>;
@@ -165,12 +163,4 @@ export async function fillEditor({ openNew, label, text }: EditorFlow) {
 /** The rows of the editor's table, without the self profile. */
 export function listRows({ db }: TestContext, { table }: EditorFlow) {
   return db.selectFrom(table).selectAll().where('id', '!=', SELF_PROFILE_ID).execute();
-}
-
-export async function pressTwice(name: string | RegExp, role: 'button' | 'switch' = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
-    fireEvent.press(control);
-  });
 }

@@ -1,4 +1,4 @@
-import type { TestContext } from '@/tests/test-context';
+import type { TestContext } from '@/tests/support/test-context';
 
 /**
  * Makes one database, key-value or photo call reject: the one at failingIndex, counted from now.

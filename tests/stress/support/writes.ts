@@ -26,12 +26,11 @@ import { updateSettings } from '@/services/settings';
 import { deleteCustomTemplate, saveCustomTemplate } from '@/services/share-templates';
 import { deleteStyleRecord, saveStyleRecord } from '@/services/style-records';
 import { setWidgetFieldSelected } from '@/services/widget';
-import { createFixtureContext } from '@/tests/backup-helpers';
-import { buildBrandRecord, buildStyleRecord, SELF } from '@/tests/builders';
-import { buildPrescription, seedPrescription } from '@/tests/prescriptions';
-import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/seed';
-import { seedPhoto } from '@/tests/seed-photos';
-import { grantPremium } from '@/tests/test-context';
+import { createFixtureContext } from '@/tests/support/backup-helpers';
+import { buildBrandRecord, buildStyleRecord, SELF } from '@/tests/support/builders';
+import { buildPrescription, seedPrescription } from '@/tests/support/prescription-fixtures';
+import { seedBrandRecord, seedMeasurement, seedPhoto, seedStyleRecord } from '@/tests/support/seed';
+import { grantPremium } from '@/tests/support/test-context';
 
 /** The backup fixture with Premium, its pet as the active profile, and the id of one row a table. */
 export async function createWriteContext() {

@@ -9,17 +9,19 @@ import { exportBackup, type BackupRequest } from '@/services/backup/export-data'
 import { inspectBackup } from '@/services/backup/inspect-backup';
 import { restoreBackup } from '@/services/backup/restore-backup';
 import type { TaskOptions } from '@/services/backup/task-progress';
+import { parsePhotoNames } from '@/services/database/json-columns';
 import { createI18n } from '@/services/i18n';
-import { parsePhotoNames } from '@/services/photos';
 import { listProfiles } from '@/services/profiles';
 import { listScenarios } from '@/services/scenarios';
 import { getSettings } from '@/services/settings';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 export const { t } = createI18n('en');
 
 export function readFixture(extension: 'txt' | 'json' | 'zip') {
-  return new Uint8Array(readFileSync(path.join(__dirname, 'fixtures', `backup-v1.${extension}`)));
+  return new Uint8Array(
+    readFileSync(path.join(__dirname, '../fixtures', `backup-v1.${extension}`)),
+  );
 }
 
 export function readFixtureText(extension: 'txt' | 'json' = 'txt') {

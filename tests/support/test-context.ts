@@ -11,7 +11,7 @@ import { createI18n } from '@/services/i18n';
 
 export type TestContext = FakeServices & { db: Database; connection: SqliteConnection };
 
-export async function createTestConnection() {
+async function createTestConnection() {
   const { Database } = await initSqlJs();
   return createFakeConnection(new Database());
 }
@@ -30,6 +30,20 @@ export async function grantPremium({ billing, db }: TestContext) {
 export async function expirePremium({ billing, db }: TestContext) {
   billing.expire();
   await cacheEntitlement(db, billing.entitlement);
+}
+
+export async function createPremiumContext() {
+  const context = await createTestContext();
+  await grantPremium(context);
+  return context;
+}
+
+/** Runs seed while Premium is active, and then lets Premium expire. */
+export async function createLapsedContext<Seeded>(seed: (context: TestContext) => Promise<Seeded>) {
+  const context = await createPremiumContext();
+  const seeded = await seed(context);
+  await expirePremium(context);
+  return { context, seeded };
 }
 
 /** Makes each statement that matches pattern reject, until the returned function is called. */

@@ -24,6 +24,10 @@ export function listConvertibleKeys(
   );
 }
 
+export function hasSizingGroups(category: SizeCategory): boolean {
+  return category !== 'ring' && category !== 'bra';
+}
+
 /** Empty when the label is not on the chart. */
 export function listConversionRows(
   size: RecordedSize,
@@ -44,7 +48,10 @@ export function listConversionRows(
   });
 }
 
-/** The user's own size where it is on the chart and not private, or else a common one: charts run far into large sizes. */
+/**
+ * ownSize if it is in labels and not sensitive; otherwise the label a third of the way up, since
+ * charts extend far into large sizes.
+ */
 export function getInitialLabel(labels: string[], ownSize: Measurement | undefined): string {
   const ownLabel = ownSize?.sensitive
     ? undefined

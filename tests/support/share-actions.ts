@@ -3,12 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { CustomTemplateInput } from '@/lib/schemas/share-template';
 import { saveDetail } from '@/services/profile-entries';
 import { saveCustomTemplate } from '@/services/share-templates';
-import { SELF } from '@/tests/builders';
-import { openScenario, press, renderApp } from '@/tests/render-app';
-import { grantPremium, type TestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import { openScenario, press, renderApp } from '@/tests/support/render-app';
+import { grantPremium, type TestContext } from '@/tests/support/test-context';
 
 export const PHONE = '+44 7700 900142';
-export const ADDRESS = '1 Sample Street';
+const ADDRESS = '1 Sample Street';
 
 export async function seedContactDetails({ db }: TestContext) {
   await saveDetail(db, SELF, { key: 'phone', value: PHONE });

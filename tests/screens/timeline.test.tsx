@@ -2,28 +2,27 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { FREE_RECORD_LIMIT } from '@/constants/limits';
-import { THEMES } from '@/constants/theme';
 import { saveDetail, saveDocument } from '@/services/profile-entries';
-import { SELF } from '@/tests/builders';
-import { enterText, longPress, press, renderApp, saveEditor } from '@/tests/render-app';
-import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/seed';
-import { seedHistory } from '@/tests/seed-history';
-import { createTestContext, failStatements, type TestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import { silenceErrorLog } from '@/tests/support/error-log';
+import {
+  enterText,
+  findButton,
+  longPress,
+  openTab,
+  press,
+  renderApp,
+  saveEditor,
+} from '@/tests/support/render-app';
+import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
+import { seedHistory } from '@/tests/support/seed-history';
+import { createTestContext, failStatements, type TestContext } from '@/tests/support/test-context';
 
 let context: TestContext;
 
 beforeEach(async () => {
   context = await createTestContext();
 });
-
-async function openTab(name: 'Timeline' | 'Search') {
-  await renderApp(context);
-  await press(name, 'tab');
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 describe('timeline', () => {
   test('sections are headed "Coming up" and then by month', async () => {
@@ -32,7 +31,7 @@ describe('timeline', () => {
     await seedStyleRecord(context, { date: '2026-12-05' });
     await seedMeasurement(context, { measuredAt: '2026-11-03' });
 
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     const headings = await screen.findAllByRole('heading', { name: /Coming up|2026/ });
     expect(headings.map(({ children }) => children[0])).toEqual([
@@ -48,7 +47,7 @@ describe('timeline', () => {
   ])('a document that expires on %s is flagged', async (expiresAt, expectedLabel) => {
     await saveDocument(context.db, SELF, { label: 'Passport', last4: '4821', expiresAt });
 
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     expect(await findButton(expectedLabel)).toBeOnTheScreen();
   });
@@ -56,7 +55,7 @@ describe('timeline', () => {
   test('a filter chip hides the other kinds', async () => {
     await seedBrandRecord(context);
     await seedStyleRecord(context);
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     await press('Styling', 'radio');
 
@@ -66,7 +65,7 @@ describe('timeline', () => {
 
   test('a row opens its editor and shows the saved change', async () => {
     await seedBrandRecord(context);
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     await press(/^Nike/);
     await enterText('Size', '40');
@@ -78,7 +77,7 @@ describe('timeline', () => {
   test('a measurement row opens that day’s value, not the current one', async () => {
     await seedMeasurement(context, { value: 240, measuredAt: '2026-07-01' });
     await seedMeasurement(context, { value: 245, measuredAt: '2026-11-03' });
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     await press('Foot length, 240 mm, 1 Jul');
 
@@ -87,17 +86,30 @@ describe('timeline', () => {
 
   test('a long press copies the value', async () => {
     await seedMeasurement(context);
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     await longPress(/^Foot length/);
 
     expect(await getStringAsync()).toBe('245 mm');
   });
 
+  test('a long press copies a document', async () => {
+    await saveDocument(context.db, SELF, {
+      label: 'Passport',
+      last4: '4821',
+      expiresAt: '2029-02-21',
+    });
+    await openTab(context, 'Timeline');
+
+    await longPress(/^Passport/);
+
+    expect(await getStringAsync()).toMatch(/^Passport · •••• 4821 · .*21 Feb 2029$/);
+  });
+
   test('a sensitive value is not rendered', async () => {
     await seedMeasurement(context, { sensitive: true });
 
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     expect(await findButton('Foot length, hidden, 3 Nov')).toBeOnTheScreen();
     expect(screen.queryByText(/245/)).toBeNull();
@@ -105,7 +117,7 @@ describe('timeline', () => {
 
   test('the next page is read at the end of the list', async () => {
     await seedHistory(context.db, 200);
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
     const heading = await screen.findByText('December 2026');
     const statementSpy = jest.spyOn(context.connection, 'getAllAsync');
 
@@ -118,7 +130,7 @@ describe('timeline', () => {
   });
 
   test('a failed read can be retried', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    silenceErrorLog();
     await seedBrandRecord(context);
     await renderApp(context);
     const restoreStatements = failStatements(context, /"documents"/);
@@ -134,7 +146,7 @@ describe('timeline', () => {
 
 describe('adding from the timeline', () => {
   test('the empty state of a filter adds a record of its kind', async () => {
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
     await press('Bought', 'radio');
 
     await press('Add a brand record');
@@ -143,7 +155,7 @@ describe('adding from the timeline', () => {
   });
 
   test('a new measurement appears in the list', async () => {
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     await press('Add a record');
     await press(/^Measurement/);
@@ -156,7 +168,7 @@ describe('adding from the timeline', () => {
 
   test('a detail that has a value opens that value', async () => {
     await saveDetail(context.db, SELF, { key: 'phone', value: '+44 7700 900142' });
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     await press('Add a record');
     await press(/^Detail/);
@@ -167,127 +179,11 @@ describe('adding from the timeline', () => {
 
   test('a styling record at the free limit opens the Paywall', async () => {
     for (let count = 0; count < FREE_RECORD_LIMIT; count += 1) await seedStyleRecord(context);
-    await openTab('Timeline');
+    await openTab(context, 'Timeline');
 
     await press('Add a record');
     await press(/^Styling record/);
 
     expect(await screen.findByText(/used all 10 free styling records/)).toBeOnTheScreen();
-  });
-});
-
-describe('search', () => {
-  async function searchFor(query: string) {
-    const input = await screen.findByRole('searchbox');
-    await act(async () => fireEvent.changeText(input, query));
-  }
-
-  test('Home’s search bar opens the first-use state', async () => {
-    await renderApp(context);
-
-    await press('Search sizes, brands, notes');
-
-    expect(await screen.findByText('Find anything you’ve kept')).toBeOnTheScreen();
-  });
-
-  test('a suggestion runs its search', async () => {
-    await seedMeasurement(context, { fieldKey: 'waist', value: 71, unit: 'cm' });
-    await openTab('Search');
-
-    await press('Waist');
-
-    expect(await findButton(/^Waist, 71 cm/)).toBeOnTheScreen();
-  });
-
-  test('a match in a note is shown and highlighted', async () => {
-    await seedBrandRecord(context, { note: 'Bought in Zürich' });
-    await openTab('Search');
-
-    await searchFor('zurich');
-
-    expect(await screen.findByText('Zürich')).toHaveStyle({
-      backgroundColor: THEMES.light.tones.amber.background,
-    });
-  });
-
-  test('a result opens its editor and shows the saved change', async () => {
-    await seedBrandRecord(context);
-    await openTab('Search');
-    await searchFor('nike');
-
-    await press(/^Nike, 39/);
-    await enterText('Size', '40');
-    await saveEditor();
-
-    expect(await findButton(/^Nike, 40/)).toBeOnTheScreen();
-  });
-
-  test('a brand result opens the brand screen', async () => {
-    await seedBrandRecord(context);
-    await openTab('Search');
-    await searchFor('nike');
-
-    await press('Nike, My size in this brand');
-
-    expect(await screen.findByText('Size to buy')).toBeOnTheScreen();
-  });
-
-  test('a field without a value can be added from its result', async () => {
-    await openTab('Search');
-    await searchFor('waist');
-
-    await press('Add Waist');
-    await enterText(/^Waist/, '71');
-    await saveEditor();
-
-    expect(await findButton(/^Waist, 71 cm/)).toBeOnTheScreen();
-  });
-
-  test('"Show more" lists the rest of a group', async () => {
-    for (const day of [1, 2, 3, 4, 5]) await seedStyleRecord(context, { date: `2026-12-0${day}` });
-    await openTab('Search');
-    await searchFor('haircut');
-
-    await press('Show more: Styling records');
-
-    expect(await findButton('Haircut, 1 Dec 2026')).toBeOnTheScreen();
-    expect(screen.queryByText('Show more')).toBeNull();
-  });
-
-  test('a sensitive detail is found masked', async () => {
-    await saveDetail(context.db, SELF, { key: 'phone', value: '+44 7700 900142' });
-    await openTab('Search');
-
-    await searchFor('phone');
-
-    expect(await findButton('Phone, •••• 0142')).toBeOnTheScreen();
-    expect(screen.queryByText(/7700/)).toBeNull();
-  });
-
-  test('a query without a match is named in the no-results state', async () => {
-    await openTab('Search');
-
-    await searchFor('xylophone');
-
-    expect(await screen.findByText(/^Nothing matches “xylophone”/)).toBeOnTheScreen();
-  });
-
-  test('the clear button returns to the first-use state', async () => {
-    await openTab('Search');
-    await searchFor('waist');
-
-    await press('Clear search');
-
-    expect(await screen.findByText('Find anything you’ve kept')).toBeOnTheScreen();
-  });
-
-  test('a failed search is shown as an error, not as no results', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
-    await openTab('Search');
-    failStatements(context, /searchText/);
-
-    await searchFor('nike');
-
-    expect(await screen.findByText('This couldn’t be loaded')).toBeOnTheScreen();
   });
 });

@@ -42,7 +42,7 @@ import { createProfile } from '@/services/profiles';
 import { updateSettings } from '@/services/settings';
 import { saveCustomTemplate } from '@/services/share-templates';
 import { saveStyleRecord } from '@/services/style-records';
-import type { TestContext } from '@/tests/test-context';
+import type { TestContext } from '@/tests/support/test-context';
 
 type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 

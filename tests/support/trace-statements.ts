@@ -1,5 +1,5 @@
 import type { SqliteValue } from '@/services/app-services';
-import type { TestContext } from '@/tests/test-context';
+import type { TestContext } from '@/tests/support/test-context';
 
 export type StatementTrace = {
   rowCount: number;

@@ -1,5 +1,5 @@
-import { press } from '@/tests/render-app';
-import type { TestContext } from '@/tests/test-context';
+import { press } from '@/tests/support/render-app';
+import type { TestContext } from '@/tests/support/test-context';
 
 export async function addPhoto(option: 'Take a photo' | 'Choose from library' = 'Take a photo') {
   await press('Add photo');

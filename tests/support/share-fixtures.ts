@@ -16,8 +16,8 @@ import {
   buildStoredBrandRecord,
   buildStyleRecord,
   SELF,
-} from '@/tests/builders';
-import { createFormatContext } from '@/tests/test-context';
+} from '@/tests/support/builders';
+import { createFormatContext } from '@/tests/support/test-context';
 
 export const CUSTOM_TEMPLATE_NAME = 'Mia’s uniform';
 

@@ -5,21 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
-import { EnlargeableRow } from '@/components/values/value-row';
+import { EnlargeableRow } from '@/components/values/enlargeable-row';
 import { SIZES } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
 import { useMask } from '@/hooks/use-mask';
 import { formatDetail, formatMaskedDetail, getDetailLabel } from '@/lib/format/details';
+import { joinList } from '@/lib/format/text';
 import type { Detail } from '@/lib/schemas/detail';
 import { useFormat } from '@/providers/format-provider';
 
-export function DetailRow({ detail }: { detail: Detail }): ReactNode {
+export function PersonalDetailRow({ detail }: { detail: Detail }): ReactNode {
   const { id, profileId, key, sensitive } = detail;
   const format = useFormat();
   const { t } = format;
   const navigation = useNavigation();
   const copyText = useCopy();
-  const { isMasked, reveal } = useMask(sensitive ? [id] : []);
+  const { isMasked, revealValue } = useMask(sensitive ? [id] : []);
   const label = getDetailLabel(detail, t);
   const value = formatDetail(detail, format);
 
@@ -40,9 +41,9 @@ export function DetailRow({ detail }: { detail: Detail }): ReactNode {
     <EnlargeableRow label={label} onEnlarge={enlargeValue}>
       <View style={styles.row}>
         <Touchable
-          aria-label={`${label}, ${isMasked ? t('common.hidden') : value}`}
+          aria-label={joinList([label, isMasked ? t('common.hidden') : value], t)}
           accessibilityHint={t(isMasked ? 'common.revealHint' : 'common.editHint')}
-          onPress={isMasked ? reveal : openEditor}
+          onPress={isMasked ? revealValue : openEditor}
           onCopy={copyValue}
           style={styles.text}
         >

@@ -5,8 +5,8 @@ import type { StyleRecordInput } from '@/lib/schemas/style-record';
 import { saveBrandRecord } from '@/services/brand-records';
 import { saveMeasurements } from '@/services/measurements';
 import { saveStyleRecord } from '@/services/style-records';
-import { buildBrandRecord, buildMeasurement, buildStyleRecord } from '@/tests/builders';
-import type { TestContext } from '@/tests/test-context';
+import { buildBrandRecord, buildMeasurement, buildStyleRecord } from '@/tests/support/builders';
+import type { TestContext } from '@/tests/support/test-context';
 
 export function seedMeasurement(
   { db }: TestContext,
@@ -30,4 +30,13 @@ export function seedStyleRecord(
   profileId = SELF_PROFILE_ID,
 ) {
   return saveStyleRecord(context, { profileId }, buildStyleRecord(overrides));
+}
+
+/** Resolves to the name of a new photo file, which no record refers to yet. */
+export function seedPhoto({ photoStore }: TestContext) {
+  return photoStore.writePhoto(Uint8Array.of(0xff, 0xd8));
+}
+
+export function getStoredPhotoNames({ photoStore }: TestContext) {
+  return [...photoStore.photos.keys()];
 }

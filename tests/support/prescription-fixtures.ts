@@ -1,8 +1,8 @@
-import type { LensType } from '@/lib/optical';
+import type { LensType } from '@/constants/records';
 import { createPrescriptionFormSchema, type PrescriptionFormValues } from '@/lib/prescription-form';
 import { savePrescription } from '@/services/prescriptions';
-import { SELF } from '@/tests/builders';
-import type { TestContext } from '@/tests/test-context';
+import { SELF } from '@/tests/support/builders';
+import type { TestContext } from '@/tests/support/test-context';
 
 type Texts = PrescriptionFormValues['texts'];
 type Options = { lensType?: LensType; measuredAt?: string; sensitive?: boolean };

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/app/app';
-import { createTestContext, type TestContext } from '@/tests/test-context';
+import { createTestContext, type TestContext } from '@/tests/support/test-context';
 
 type Name = string | RegExp;
 
@@ -34,6 +34,18 @@ export async function press(
   await act(async () => fireEvent.press(control));
 }
 
+export async function pressTwice(name: Name, role: 'button' | 'switch' = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
+export function findButton(name: Name) {
+  return screen.findByRole('button', { name });
+}
+
 export async function longPress(name: Name) {
   const control = await screen.findByRole('button', { name });
   await act(async () => fireEvent(control, 'longPress'));
@@ -46,6 +58,24 @@ export async function enterText(label: Name, text: string) {
 
 export function openScenario(title: string) {
   return press(new RegExp(`^${title},`));
+}
+
+export async function renderScenario(context: TestContext, title: string) {
+  await renderApp(context);
+  await openScenario(title);
+}
+
+export async function openTab(context: TestContext, name: 'Timeline' | 'Search') {
+  await renderApp(context);
+  await press(name, 'tab');
+}
+
+/** Launches the app and opens the Settings tab, and then its row rowName. */
+export async function openSettings(seededContext?: TestContext, rowName?: Name) {
+  const context = await renderApp(seededContext);
+  await press('Settings', 'tab');
+  if (rowName) await press(rowName);
+  return context;
 }
 
 /** Presses Save and waits for the editor to close. */

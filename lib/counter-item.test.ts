@@ -1,0 +1,10 @@
+import { getCounterFontSize } from '@/lib/counter-item';
+
+test.each([
+  ['a short value', ['M'], 120],
+  ['one long word', ['Cappuccinos'], 48],
+  ['several items', ['M', 'L', 'S', 'M'], 40],
+  ['a long text', ['oat milk '.repeat(40)], 28],
+])('the font size of %s at a width of 350', (_name, values, expected) => {
+  expect(getCounterFontSize(values, 350)).toBe(expected);
+});
