@@ -1,3 +1,5 @@
+import type { FieldKey } from '@/constants/fields';
+import { getPreferenceFieldKey, isMeasurementKey } from '@/lib/fields';
 import type { Detail } from '@/lib/schemas/detail';
 import type { DocumentRecord } from '@/lib/schemas/document';
 import type { CurrentMeasurements } from '@/lib/schemas/measurement';
@@ -13,3 +15,12 @@ export type ProfileValues = {
   /** Soonest expiry first. */
   documents: DocumentRecord[];
 };
+
+export function hasFieldValue(key: FieldKey, values: ProfileValues): boolean {
+  if (isMeasurementKey(key)) return key in values.measurements;
+  if (key === 'docExpiry') return values.documents.length > 0;
+  return (
+    values.details.some((detail) => detail.key === key) ||
+    values.preferences.some(({ category }) => getPreferenceFieldKey(category) === key)
+  );
+}

@@ -33,3 +33,11 @@ export function listCommonSizeLabels(sizeKey: SizeKey, sizingGroup: SizingGroup 
   const { sizeCategory, system } = SIZE_FIELDS[sizeKey];
   return system === 'letter' ? LETTER_SIZES : listSizeLabels(sizeCategory, system, sizingGroup);
 }
+
+/** The neighbours of a complete label, which are the likely next size, or else its completions. */
+export function suggestSizeLabels(labels: string[], text: string): string[] {
+  const prefix = text.trim().toUpperCase();
+  const index = labels.findIndex((label) => [prefix, `${prefix}C`, `${prefix}Y`].includes(label));
+  if (index === -1) return labels.filter((label) => label.startsWith(prefix));
+  return labels.slice(Math.max(index - 2, 0), index + 4).filter((label) => label !== prefix);
+}

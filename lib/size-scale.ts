@@ -1,6 +1,6 @@
 import { SIZE_FIELDS, type SizeScale } from '@/constants/fields';
 import type { ItemType } from '@/constants/records';
-import type { SizeSystem, SizingGroup } from '@/constants/sizes';
+import { SIZE_SYSTEMS, type SizeSystem, type SizingGroup } from '@/constants/sizes';
 import { findSizeKey } from '@/lib/fields';
 
 export function getItemSizeScale(itemType: ItemType, system: SizeSystem | null): SizeScale {
@@ -22,4 +22,16 @@ export function isRegionalSystem(
   system: SizeSystem | null,
 ): system is Exclude<SizeSystem, 'letter' | 'jeans'> {
   return system !== null && system !== 'letter' && system !== 'jeans';
+}
+
+/** The systems that labels of itemType use. selectedSystem stays, so that it can be cleared. */
+export function listItemSizeSystems(
+  itemType: ItemType | undefined,
+  selectedSystem: SizeSystem | null,
+): SizeSystem[] {
+  if (itemType === undefined || itemType === 'glasses' || itemType === 'other')
+    return [...SIZE_SYSTEMS];
+  return SIZE_SYSTEMS.filter(
+    (system) => system === selectedSystem || findSizeKey(itemType, system),
+  );
 }

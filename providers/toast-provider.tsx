@@ -40,7 +40,10 @@ export function ToastHost(): ReactNode {
   useEffect(() => {
     if (!message || isLocked) return;
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(() => setMessage(null), DURATIONS_MS[message.kind]);
+    const timer = setTimeout(
+      () => setMessage(null),
+      DURATIONS_MS[message.isBrief ? 'success' : message.kind],
+    );
     return () => clearTimeout(timer);
   }, [message, isLocked, setMessage]);
 

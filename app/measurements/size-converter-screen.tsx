@@ -14,6 +14,7 @@ import { useProfileValues } from '@/hooks/use-profile-entries';
 import { useProfile } from '@/hooks/use-profiles';
 import { listConvertibleKeys } from '@/lib/conversion-rows';
 import { getSystemLabel } from '@/lib/format/labels';
+import { findMainSize } from '@/lib/measurements';
 import { selectDefaultSizeKey } from '@/lib/size-keys';
 import { useFormat } from '@/providers/format-provider';
 
@@ -26,8 +27,11 @@ export function SizeConverterScreen({ route }: RouteProps<'SizeConverter'>): Rea
   const [selectedKey, setSelectedKey] = useState<SizeKey | null>(null);
 
   const sizeKeys = listConvertibleKeys(category, sizingGroup);
+  const ownKey = findMainSize(valuesQuery.data?.measurements ?? {}, category, sizeSystem)?.fieldKey;
   const sizeKey =
-    sizeKeys.find((key) => key === selectedKey) ?? selectDefaultSizeKey(sizeKeys, sizeSystem);
+    sizeKeys.find((key) => key === selectedKey) ??
+    sizeKeys.find((key) => key === ownKey) ??
+    selectDefaultSizeKey(sizeKeys, sizeSystem);
 
   return (
     <Screen title={t('converter.title')} profileId={profileId}>

@@ -6,7 +6,11 @@ import { NewBrandRecordButton } from '@/components/brand-records/new-brand-recor
 import { MeasurementGroup } from '@/components/measurements/measurement-group';
 import { PrescriptionSection } from '@/components/prescriptions/prescription-section';
 import { ScenarioFrame, type ScenarioViewProps } from '@/components/scenarios/scenario-frame';
+import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/section';
+import { useOpenEntry } from '@/hooks/use-open-entry';
+import { useProfileValues } from '@/hooks/use-profile-entries';
+import { findCurrentPrescription } from '@/lib/prescription';
 import { getScenarioItemTypes } from '@/lib/scenarios';
 
 export function GlassesScenario({ scenario, profile }: ScenarioViewProps): ReactNode {
@@ -17,7 +21,7 @@ export function GlassesScenario({ scenario, profile }: ScenarioViewProps): React
     <ScenarioFrame
       scenario={scenario}
       profile={profile}
-      footer={<NewBrandRecordButton profileId={profileId} itemType="glasses" />}
+      footer={<GlassesFooter profileId={profileId} />}
     >
       {({ measurements }) => (
         <BrandRecordList profileId={profileId} itemTypes={getScenarioItemTypes(scenario)}>
@@ -41,5 +45,23 @@ export function GlassesScenario({ scenario, profile }: ScenarioViewProps): React
         </BrandRecordList>
       )}
     </ScenarioFrame>
+  );
+}
+
+/** Until there is a prescription, adding one is the main action. */
+function GlassesFooter({ profileId }: { profileId: string }): ReactNode {
+  const { t } = useTranslation();
+  const openEntry = useOpenEntry(profileId);
+  const { data: values } = useProfileValues(profileId);
+
+  if (!values || findCurrentPrescription(values.measurements, 'glasses')) {
+    return <NewBrandRecordButton profileId={profileId} itemType="glasses" />;
+  }
+  return (
+    <Button
+      icon="plus"
+      label={t('scenarios.prompts.glasses')}
+      onPress={() => openEntry({ kind: 'prescription', lensType: 'glasses' })}
+    />
   );
 }

@@ -7,6 +7,7 @@ import { ChecklistSections } from '@/components/share/checklist-sections';
 import { ChecklistStep } from '@/components/share/checklist-step';
 import { EmptyTemplate } from '@/components/share/empty-template';
 import type { ShareMedium } from '@/components/share/medium-control';
+import { MissingFields } from '@/components/share/missing-fields';
 import { PreviewStep } from '@/components/share/preview-step';
 import { TemplateStep } from '@/components/share/template-step';
 import { useProfile } from '@/hooks/use-profiles';
@@ -77,6 +78,9 @@ function ShareBuilder({ profile, scenario, data }: ShareBuilderProps): ReactNode
     );
   }
 
+  const missingFields = (
+    <MissingFields profile={profile} values={data.sources.values} fieldKeys={template.fieldKeys} />
+  );
   return (
     <ChecklistStep
       profileId={profile.id}
@@ -91,7 +95,9 @@ function ShareBuilder({ profile, scenario, data }: ShareBuilderProps): ReactNode
           styleCategory={getSharedStyleCategories(scenario)[0]}
         />
       )}
+      {isTemplateEmpty && missingFields}
       <ChecklistSections items={items} changes={changes} onSelect={selectItem} />
+      {!isTemplateEmpty && missingFields}
     </ChecklistStep>
   );
 }

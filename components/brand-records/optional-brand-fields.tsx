@@ -10,9 +10,8 @@ import { FormTextField } from '@/components/form/form-text-field';
 import { SizingGroupField } from '@/components/measurements/sizing-group-field';
 import { FormPhotoField } from '@/components/photos/form-photo-field';
 import { CUT_TENDENCIES } from '@/constants/records';
-import { SIZE_SYSTEMS } from '@/constants/sizes';
 import { SPACING } from '@/constants/theme';
-import { getItemSizeScale } from '@/lib/size-scale';
+import { getItemSizeScale, listItemSizeSystems } from '@/lib/size-scale';
 
 export function OptionalBrandFields({ control }: { control: BrandFormControl }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function OptionalBrandFields({ control }: { control: BrandFormControl }):
         control={control}
         name="sizeSystem"
         label={t('sizes.system')}
-        values={SIZE_SYSTEMS}
+        values={listItemSizeSystems(itemType, sizeSystem ?? null)}
         getLabel={(system) => t(`sizes.systems.${system}`)}
         isOptional
       />

@@ -25,6 +25,7 @@ export function RequiredBrandFields({ control, profileId }: RequiredBrandFieldsP
         control={control}
         name="brand"
         label={t('brands.editor.brand')}
+        autoFocus={defaultValues?.brand === ''}
         autoCapitalize="words"
         autoCorrect={false}
         renderSuggestions={(text, setText) => (

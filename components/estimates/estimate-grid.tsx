@@ -21,19 +21,20 @@ export function EstimateGrid({ profileId, estimates }: EstimateGridProps): React
   return (
     <View style={styles.grid}>
       {estimates.map((estimate) => (
-        <EstimateCell key={estimate.system} profileId={profileId} estimate={estimate} />
+        <EstimateCell
+          key={estimate.system}
+          profileId={profileId}
+          estimate={estimate}
+          isWide={estimates.length > 4}
+        />
       ))}
     </View>
   );
 }
 
-function EstimateCell({
-  profileId,
-  estimate,
-}: {
-  profileId: string;
-  estimate: ReferenceSize;
-}): ReactNode {
+type EstimateCellProps = { profileId: string; estimate: ReferenceSize; isWide: boolean };
+
+function EstimateCell({ profileId, estimate, isWide }: EstimateCellProps): ReactNode {
   const { t } = useFormat();
   const navigation = useNavigation();
   const copyText = useCopy();
@@ -54,7 +55,7 @@ function EstimateCell({
       aria-label={joinList(isMasked ? [title, scale, t('common.hidden')] : [title, markedText], t)}
       onPress={isMasked ? revealValue : enlargeEstimate}
       onCopy={() => copyText(markedText, isSensitive)}
-      style={styles.cell}
+      style={[styles.cell, isWide && styles.wideCell]}
     >
       <AppText variant="caption">{scale}</AppText>
       <AppText variant="heading" color="violet">
@@ -66,5 +67,7 @@ function EstimateCell({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
-  cell: { minWidth: 64, minHeight: SIZES.touchTarget },
+  cell: { minWidth: '21%', minHeight: SIZES.touchTarget },
+  // Five or six systems make two even rows, where four columns would leave one alone.
+  wideCell: { minWidth: '30%' },
 });

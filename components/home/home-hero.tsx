@@ -25,7 +25,7 @@ export function HomeHero({ profile }: { profile: Profile }): ReactNode {
         </AppText>
         <ProfileSwitcher activeProfile={profile} />
       </View>
-      <AppText role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.2}>
         {t('home.question')}
       </AppText>
       <TapeTicks />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useMeasurementActions } from '@/hooks/use-measurement-actions';
 import { useOpenEntry } from '@/hooks/use-open-entry';
 import { formatMeasurement } from '@/lib/format/measurements';
@@ -81,11 +82,12 @@ type SizeTileProps = {
 
 function SizeTile({ label, accessibilityLabel, children, ...handlers }: SizeTileProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useCompactLayout();
   return (
     <Touchable
       {...handlers}
       aria-label={accessibilityLabel}
-      style={[styles.tile, { backgroundColor: colors.mutedSurface }]}
+      style={[styles.tile, isCompact && styles.halfWidth, { backgroundColor: colors.mutedSurface }]}
     >
       <AppText variant="caption">{label}</AppText>
       {children}
@@ -95,6 +97,7 @@ function SizeTile({ label, accessibilityLabel, children, ...handlers }: SizeTile
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  halfWidth: { minWidth: '45%' },
   tile: {
     flexGrow: 1,
     minWidth: 56,

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
+import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
@@ -35,6 +36,7 @@ export function OverviewCard({ profile, measurements }: OverviewCardProps): Reac
       ) : (
         <MainSizes profile={profile} measurements={measurements} />
       )}
+      {shouldOfferQuickStart && profile.kind === 'self' && <ImportButton />}
     </Card>
   );
 }
@@ -84,6 +86,19 @@ function QuickStartRow({ profileId }: { profileId: string }): ReactNode {
   );
 }
 
+function ImportButton(): ReactNode {
+  const { t } = useFormat();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.importButton}>
+      <TextButton
+        label={t('quickStart.importBackup')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   search: {
@@ -102,5 +117,6 @@ const styles = StyleSheet.create({
     marginLeft: SPACING.xs,
     marginRight: -SPACING.sm,
   },
+  importButton: { marginVertical: -SPACING.sm },
   fill: { flex: 1 },
 });

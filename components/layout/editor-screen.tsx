@@ -7,7 +7,7 @@ import { FormContent } from '@/components/layout/form-content';
 import { Screen } from '@/components/layout/screen';
 import { SensitiveGate } from '@/components/layout/sensitive-gate';
 import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
+import { ButtonRow, useStackedButtons } from '@/components/ui/button-row';
 import { TextButton } from '@/components/ui/text-button';
 import { useAction } from '@/hooks/use-action';
 import { useEditorExit } from '@/hooks/use-editor-exit';
@@ -56,6 +56,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const { confirm } = useSheets();
   const showToast = useToast();
   const goBack = useGoBack();
+  const areButtonsStacked = useStackedButtons();
   const { isDirty } = useFormState({ control: form.control });
   const { isEditable, writeAndClose } = useEditorExit(isDirty);
   const [isGated] = useState(isSensitive);
@@ -67,7 +68,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   }
 
   function showInvalidFields(errors: object): void {
-    showToast({ kind: 'error', text: t('editor.invalid') });
+    showToast({ kind: 'error', text: t('editor.invalid'), isBrief: true });
     onInvalid?.(Object.keys(errors));
   }
 
@@ -87,7 +88,10 @@ export function EditorScreen<Input extends FieldValues, Output>({
           <FormContent
             footer={
               <ButtonRow>
-                <Button variant="secondary" label={t('common.cancel')} onPress={goBack} />
+                {/* Stacked, two buttons would crowd the keyboard; the header's Back cancels too. */}
+                {!areButtonsStacked && (
+                  <Button variant="secondary" label={t('common.cancel')} onPress={goBack} />
+                )}
                 <Button label={t('common.save')} onPress={submitForm} />
               </ButtonRow>
             }

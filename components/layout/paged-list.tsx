@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { QueryContent } from '@/components/layout/query-content';
-import { pageStyles } from '@/components/layout/scroll-content';
+import { usePageStyle } from '@/components/layout/scroll-content';
 import { SPACING } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/use-service-query';
 
@@ -26,6 +26,7 @@ export function PagedList<Item extends { id: string }>({
   initialNumToRender = 5,
   contentContainerStyle,
 }: PagedListProps<Item>): ReactNode {
+  const pageStyle = usePageStyle();
   return (
     <QueryContent query={query}>
       {(items) => (
@@ -42,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
           onEndReachedThreshold={1}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[pageStyles.content, contentContainerStyle]}
+          contentContainerStyle={[pageStyle, contentContainerStyle]}
         />
       )}
     </QueryContent>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenFooter } from '@/components/layout/screen-footer';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/layout/screen-header';
+import { BottomInsetContext } from '@/components/layout/scroll-content';
 import { useTheme } from '@/providers/theme-provider';
 
 type ScreenProps = PropsWithChildren<
@@ -18,12 +19,14 @@ type ScreenProps = PropsWithChildren<
 export function Screen({ footer, isForm, children, ...headerProps }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const paddingBottom = footer || isForm || headerProps.isTab ? 0 : insets.bottom;
+  const contentInset = footer || isForm || headerProps.isTab ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.fill, { paddingBottom, backgroundColor: colors.background }]}>
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <ScreenHeader {...headerProps} />
-      <View style={styles.fill}>{children}</View>
+      <View style={styles.fill}>
+        <BottomInsetContext value={contentInset}>{children}</BottomInsetContext>
+      </View>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   );

@@ -48,7 +48,7 @@ export function QuickSizeCard({ control, category }: QuickSizeCardProps): ReactN
         title={label}
         trailing={
           <TextButton
-            icon="chevron-down"
+            icon="swap-horizontal"
             label={getSystemLabel(keyField.value, t)}
             accessibilityLabel={t('quickStart.changeSystem', {
               category: label,

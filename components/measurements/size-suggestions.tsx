@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SuggestionChips } from '@/components/form/suggestion-chips';
 import type { SizeKey } from '@/constants/fields';
 import type { SizingGroup } from '@/constants/sizes';
-import { listCommonSizeLabels } from '@/lib/size-keys';
+import { listCommonSizeLabels, suggestSizeLabels } from '@/lib/size-keys';
 
 type SizeSuggestionsProps = {
   sizeKey: SizeKey;
@@ -18,12 +18,6 @@ export function SizeSuggestions({
   text,
   onSelect,
 }: SizeSuggestionsProps): ReactNode {
-  const labels = listCommonSizeLabels(sizeKey, sizingGroup);
-  const prefix = text.trim().toUpperCase();
-  return (
-    <SuggestionChips
-      suggestions={labels.filter((label) => label.startsWith(prefix) && label !== prefix)}
-      onSelect={onSelect}
-    />
-  );
+  const labels = suggestSizeLabels(listCommonSizeLabels(sizeKey, sizingGroup), text);
+  return <SuggestionChips suggestions={labels} onSelect={onSelect} />;
 }

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     marginTop: -SPACING.xs,
     marginRight: SPACING.md,
-    marginBottom: -SPACING.sm,
+    marginBottom: -SPACING.xs,
     pointerEvents: 'none',
   },
 });

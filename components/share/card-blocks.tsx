@@ -106,7 +106,7 @@ export function CardBrandSizes({ brandSizes }: { brandSizes: LabelledText[] }): 
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between', gap: 0 },
+  tile: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', justifyContent: 'space-between', gap: 0 },
   table: { gap: SPACING.sm },
   tableRow: { flexDirection: 'row', alignItems: 'center' },
   rowLabel: { flex: 2 },

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-end',
     marginRight: SPACING.sm,
-    marginBottom: -SPACING.md,
+    marginBottom: -SPACING.xs,
     zIndex: 1,
     pointerEvents: 'none',
   },

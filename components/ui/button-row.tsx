@@ -7,7 +7,7 @@ const MAX_ROW_FONT_SCALE = 1.4;
 
 /** Buttons of equal width, stacked when the text is large. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const isStacked = useStackedButtons();
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       {Children.map(
@@ -16,6 +16,10 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
       )}
     </View>
   );
+}
+
+export function useStackedButtons(): boolean {
+  return useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -27,12 +27,17 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
       <AppText color="secondaryText" style={styles.text}>
         {message}
       </AppText>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: SPACING.xxl },
+  action: { alignSelf: 'stretch', marginTop: SPACING.xs },
   text: { textAlign: 'center' },
 });

@@ -12,13 +12,13 @@ type NoticeProps = PropsWithChildren<Appearance & { message: string }>;
 
 export function Notice({ icon, tone, message, children }: NoticeProps): ReactNode {
   return (
-    <InsetPanel tone={tone} style={styles.notice}>
+    <InsetPanel tone={tone} style={[styles.notice, Boolean(children) && styles.withAction]}>
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
         <AppText variant="caption" color={tone} accessibilityLiveRegion="polite">
           {message}
         </AppText>
-        {children}
+        {Boolean(children) && <View style={styles.action}>{children}</View>}
       </View>
     </InsetPanel>
   );
@@ -26,5 +26,7 @@ export function Notice({ icon, tone, message, children }: NoticeProps): ReactNod
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  withAction: { alignItems: 'flex-start' },
+  action: { maxWidth: '100%', marginLeft: -SPACING.xs, marginBottom: -SPACING.sm },
   content: { flex: 1, alignItems: 'flex-start' },
 });

@@ -15,7 +15,7 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
-  const selectedColors = { backgroundColor: colors.surface, borderColor: colors.border };
+  const selectedColors = { backgroundColor: colors.surface, borderColor: colors.accent };
   const idleColors = { borderColor: colors.mutedSurface };
 
   return (
@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string>({
         >
           <AppText
             variant="label"
-            color={value === selectedValue ? 'text' : 'secondaryText'}
+            color={value === selectedValue ? 'accent' : 'secondaryText'}
             style={styles.label}
           >
             {getLabel(value)}

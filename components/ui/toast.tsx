@@ -8,8 +8,13 @@ import { useCardStyle } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import type { Appearance } from '@/constants/appearance';
 import { ANIMATION_DURATION_MS, OVERLAY_SHADOW, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useTheme } from '@/providers/theme-provider';
 
-export type ToastMessage = { kind: 'success' | 'info' | 'error'; text: string };
+export type ToastMessage = {
+  kind: 'success' | 'info' | 'error';
+  text: string; /** For a prompt that the screen itself repeats. */
+  isBrief?: boolean;
+};
 
 const APPEARANCES: Record<ToastMessage['kind'], Appearance> = {
   success: { icon: 'check-circle', tone: 'green' },
@@ -23,6 +28,7 @@ type ToastProps = { message: ToastMessage; onDismiss: () => void };
 
 export function Toast({ message, onDismiss }: ToastProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { tones } = useTheme();
   const cardStyle = useCardStyle();
   const { icon, tone } = APPEARANCES[message.kind];
 
@@ -32,7 +38,11 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
       exiting={FadeOutUp.duration(ANIMATION_DURATION_MS)}
       style={[styles.position, { top: insets.top + SPACING.xs }]}
     >
-      <Pressable role="alert" onPress={onDismiss} style={[cardStyle, styles.toast]}>
+      <Pressable
+        role="alert"
+        onPress={onDismiss}
+        style={[cardStyle, styles.toast, { borderColor: tones[tone].foreground }]}
+      >
         <Icon name={icon} color={tone} />
         <AppText variant="label" style={styles.text}>
           {message.text}
@@ -48,12 +58,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: HEADER_BUTTON_WIDTH,
     right: HEADER_BUTTON_WIDTH,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   toast: {
     minHeight: SIZES.touchTarget,
-    maxWidth: '100%',
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

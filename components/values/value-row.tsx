@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
 import { EnlargeableRow } from '@/components/values/enlargeable-row';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useFormat } from '@/providers/format-provider';
+
+/** A longer value would break across lines at full size in the compact layout. */
+const MAX_COMPACT_VALUE_LENGTH = 6;
 
 type ValueRowProps = {
   label: string;
@@ -30,6 +34,7 @@ export function ValueRow({
   ...rowProps
 }: ValueRowProps): ReactNode {
   const { t } = useFormat();
+  const isCompact = useCompactLayout();
   return (
     <EnlargeableRow label={label} onEnlarge={onEnlarge}>
       <ListRow
@@ -38,7 +43,10 @@ export function ValueRow({
         caption={caption}
         accessibilityHint={t(isMasked ? 'common.revealHint' : 'common.editHint')}
         trailing={
-          <AppText variant="value" style={styles.value}>
+          <AppText
+            variant={isCompact && value.length > MAX_COMPACT_VALUE_LENGTH ? 'label' : 'value'}
+            style={styles.value}
+          >
             {value}
             {unit ? <AppText variant="caption">{` ${unit}`}</AppText> : null}
           </AppText>

@@ -10,6 +10,8 @@ import { MASK, maskText } from '@/lib/masking';
 import type { DetailFields } from '@/lib/schemas/detail';
 import type { DocumentFields } from '@/lib/schemas/document';
 
+const DAYS_PER_YEAR = 365.25;
+
 export function getDetailLabel({ key, label }: DetailFields, t: TFunction): string {
   return label ?? getFieldLabel(key, t);
 }
@@ -40,6 +42,8 @@ export function formatDocumentNumber({ last4 }: DocumentFields): string | null {
 
 export function formatExpiry({ status, daysLeft }: Expiry, t: TFunction): string {
   if (status === 'expired') return t('common.expired');
+  const yearsLeft = Math.floor(daysLeft / DAYS_PER_YEAR);
+  if (yearsLeft >= 2) return t('common.yearsLeft', { years: yearsLeft });
   return daysLeft === 0 ? t('common.expiresToday') : t('common.daysLeft', { count: daysLeft });
 }
 

@@ -22,7 +22,7 @@ import { getFieldLabel } from '@/lib/format/labels';
 import { formatMaskedMeasurement } from '@/lib/format/measurements';
 import { formatLabelledValue, joinCaption } from '@/lib/format/text';
 import { getLensType } from '@/lib/optical';
-import type { ProfileValues } from '@/lib/profile-values';
+import { hasFieldValue, type ProfileValues } from '@/lib/profile-values';
 import type { Detail } from '@/lib/schemas/detail';
 import type { Measurement } from '@/lib/schemas/measurement';
 import type { Preference } from '@/lib/schemas/preference';
@@ -44,15 +44,6 @@ export function listSearchCandidates(
       .filter((key) => !hasFieldValue(key, values))
       .map((key) => toEmptyFieldCandidate(key, choice, values, format)),
   ]);
-}
-
-function hasFieldValue(key: FieldKey, values: ProfileValues): boolean {
-  if (isMeasurementKey(key)) return key in values.measurements;
-  if (key === 'docExpiry') return values.documents.length > 0;
-  return (
-    values.details.some((detail) => detail.key === key) ||
-    values.preferences.some(({ category }) => getPreferenceFieldKey(category) === key)
-  );
 }
 
 function listValueCandidates(

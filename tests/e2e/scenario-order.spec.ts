@@ -9,6 +9,11 @@ function getHandle(page: Page, title: string) {
 }
 
 async function dragScenario(page: Page, title: string, targetTitle: string) {
+  // The grid ignores a drag until it has measured its rows and positioned them absolutely.
+  await page
+    .locator('[style*="position: absolute"]')
+    .filter({ has: getHandle(page, title) })
+    .waitFor();
   const target = await getHandle(page, targetTitle).boundingBox();
   if (!target) throw new Error(`The handle has no bounding box: targetTitle=${targetTitle}`);
   await getHandle(page, title).hover();

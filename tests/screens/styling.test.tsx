@@ -95,7 +95,7 @@ describe('last look', () => {
 describe('editor', () => {
   test('stores every field', async () => {
     await renderScenario(context, 'Last hairstyle');
-    await press('Add a look');
+    await press('Add a visit');
 
     await press('Perm', 'radio');
     await enterText('Shop', ' Studio Nine ');
@@ -146,7 +146,7 @@ describe('editor', () => {
   test('keeps a shop name that is too long, with a message', async () => {
     const shop = 'x'.repeat(MAX_NAME_LENGTH + 1);
     await renderScenario(context, 'Last hairstyle');
-    await press('Add a look');
+    await press('Add a visit');
 
     await enterText('Shop', shop);
     await press('Save');
@@ -157,7 +157,7 @@ describe('editor', () => {
 
   test('stores one record on a double tap', async () => {
     await renderScenario(context, 'Last hairstyle');
-    await press('Add a look');
+    await press('Add a visit');
 
     await pressTwice('Save');
 
@@ -168,7 +168,7 @@ describe('editor', () => {
   test('stays open with its input after a failed write', async () => {
     silenceErrorLog();
     await renderScenario(context, 'Last hairstyle');
-    await press('Add a look');
+    await press('Add a visit');
     await enterText('Shop', 'Studio Nine');
     failStatements(context, /^insert into "styleRecords"/);
 

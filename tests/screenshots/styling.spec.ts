@@ -20,7 +20,7 @@ test('last look and editor, empty', async ({ page }) => {
   await expect(page.getByText('Remember what worked')).toBeVisible();
   await captureScreen(page, 'last-look-empty');
 
-  await pressButton(page, 'Add a look');
+  await pressButton(page, 'Add a visit');
   await expect(page.getByText('New styling record')).toBeVisible();
   await captureScreen(page, 'style-editor-new');
 

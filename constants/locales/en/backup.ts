@@ -74,8 +74,8 @@ export const backup = {
     chooseAnother: 'Choose another file',
     fileDate: 'Backup from {{date}}',
     fileChecked: 'Checked and ready to import',
-    inFile: 'In file',
-    onPhone: 'On phone',
+    inFile: 'File',
+    onPhone: 'Phone',
     comparison: '{{name}}: {{fileCount}} in the file, {{storedCount}} on this phone',
     replaces:
       'Everything on this phone will be replaced by this file, photos included. Your app lock and your plan stay as they are.',

@@ -35,6 +35,7 @@ export const common = {
   today: 'Today',
   expired: 'Expired',
   expiresToday: 'Expires today',
+  yearsLeft: '{{years}} years left',
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
   tabs: { Home: 'Home', Timeline: 'Timeline', Search: 'Search', Settings: 'Settings' },

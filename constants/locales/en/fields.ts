@@ -116,6 +116,6 @@ export const sizes = {
   groups: { women: 'Women', men: 'Men', child: 'Children', adult: 'Adults' },
   scaleGroups: {
     long: { women: 'women', men: 'men', child: 'kids' },
-    short: { women: 'W', men: 'M', child: 'K' },
+    short: { women: 'W', men: 'M', child: 'kids' },
   },
 };

@@ -64,6 +64,7 @@ export const scenarios = {
 export const quickStart = {
   title: 'Start with three sizes',
   caption: 'About a minute. Stays on this phone.',
+  importBackup: 'New phone? Import a backup',
   dismiss: 'Dismiss the quick start',
   intro: 'Fill in what you know and skip the rest.',
   optional: 'Optional',

@@ -35,7 +35,7 @@ export const share = {
     warning: 'Anyone who gets this can keep or forward it. Tick these only if they are needed.',
     emptyTitle: 'Nothing recorded for this yet',
     empty: 'Add it once, and it’s ready to send whenever someone asks.',
-    addFields: 'Add details',
+    missingFields: 'Not recorded yet',
     addStyleRecord: 'Add a visit',
     preview_one: 'Preview {{count}} field',
     preview_other: 'Preview {{count}} fields',

@@ -5,7 +5,7 @@ export const styling = {
     addCaption: 'A photo, and what you’d change next time',
     showMore: 'Show more',
   },
-  addFirstRecord: 'Add a look',
+  addFirstRecord: 'Add a visit',
   newRecord: 'New record',
   sameAgain: 'Same again',
   earlier: 'Earlier',

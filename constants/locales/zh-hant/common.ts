@@ -37,6 +37,7 @@ export const common: typeof en.common = {
   today: '今天',
   expired: '已過期',
   expiresToday: '今天到期',
+  yearsLeft: '剩 {{years}} 年',
   daysLeft_one: '剩 {{count}} 天',
   daysLeft_other: '剩 {{count}} 天',
   tabs: { Home: '首頁', Timeline: '時間軸', Search: '搜尋', Settings: '設定' },

@@ -66,6 +66,7 @@ export const scenarios: typeof en.scenarios = {
 export const quickStart: typeof en.quickStart = {
   title: '從三個尺寸開始',
   caption: '約一分鐘，資料只留在手機裡。',
+  importBackup: '換了新手機？匯入備份',
   dismiss: '關閉快速開始',
   intro: '知道的先填，其他可以略過。',
   optional: '選填',

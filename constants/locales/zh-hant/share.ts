@@ -37,7 +37,7 @@ export const share: typeof en.share = {
     warning: '收到的人都能保存或轉傳，請只在必要時勾選。',
     emptyTitle: '還沒有相關紀錄',
     empty: '記錄一次，之後有人問起就能馬上傳送。',
-    addFields: '新增資料',
+    missingFields: '尚未記錄',
     addStyleRecord: '新增造型紀錄',
     preview_one: '預覽 {{count}} 個欄位',
     preview_other: '預覽 {{count}} 個欄位',
