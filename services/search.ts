@@ -83,7 +83,8 @@ function matchesTerm(term: string, valuesByColumn: Record<string, string[]>): Ra
   return sql`(${sql.join([...labelConditions, containsTerm('searchText', term)], sql` or `)})`;
 }
 
-/** Unlike LIKE, instr has no wildcards, so "100%" is literal. */
+/** GLOB scans faster than instr. Its wildcards are bracketed, so that every term is literal. */
 function containsTerm(column: 'searchText' | 'brandKey', term: string): RawBuilder<SqlBool> {
-  return sql`instr(${sql.ref(column)}, ${term})`;
+  const pattern = `*${term.replace(/[*?[]/g, '[$&]')}*`;
+  return sql`${sql.ref(column)} glob ${pattern}`;
 }
