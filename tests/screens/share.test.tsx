@@ -112,6 +112,17 @@ describe('steps', () => {
     expect(screen.getByRole('button', { name: 'Preview' })).toBeDisabled();
   });
 
+  test('a field added from the checklist is offered at once', async () => {
+    await openShareBuilder(await createTestContext());
+    await press('Gift sizes');
+
+    await press('Add Top size');
+    await press('M');
+    await press('Save');
+
+    expect(await findCheckbox('Top size')).toBeChecked();
+  });
+
   test('a visit added from the empty stylist template is offered at once', async () => {
     await openShareBuilder(await createTestContext(), 'Last nails');
     await press('For my stylist');

@@ -68,6 +68,12 @@ describe('the quick start', () => {
     expect(await screen.findByText('Choose which scale this size is on.')).toBeOnTheScreen();
   });
 
+  test('offers an import for a new phone', async () => {
+    await press('New phone? Import a backup');
+
+    expect(await screen.findByRole('heading', { name: 'Import a backup' })).toBeOnTheScreen();
+  });
+
   test('gives way to the main sizes when it is dismissed', async () => {
     await press('Dismiss the quick start');
 

@@ -6,12 +6,12 @@ test('quick start and new measurements', async ({ page }) => {
   await page.getByRole('button', { name: 'Start with three sizes' }).click();
   await captureScreen(page, 'quick-start');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Buying shoes' }).click();
   await page.getByRole('button', { name: 'Add Shoe size' }).click();
   await captureScreen(page, 'size-editor-new');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Add Foot length' }).click();
   await page.getByRole('textbox', { name: 'Foot length' }).fill('24.5');
   await page.getByRole('textbox', { name: 'Foot length' }).blur();

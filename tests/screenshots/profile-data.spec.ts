@@ -75,13 +75,13 @@ test('detail and document editors', async ({ page }) => {
   await captureScreen(page, 'scenario-basics-revealed');
   await pressButton(page, /^Birthday, 7/);
   await captureScreen(page, 'detail-editor-birthday');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await pressButton(page, /^Blood type,/);
   await captureScreen(page, 'detail-editor-blood-type');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await pressButton(page, /Add Other detail/);
   await captureScreen(page, 'detail-editor-other');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await pressButton(page, /^Back$/);
 
   await pressButton(page, /Travelling abroad/);

@@ -28,12 +28,13 @@ test('brand screen and editor', async ({ page }) => {
   await expect(page.getByText('This is needed.')).toBeVisible();
   await captureScreen(page, 'brand-editor-invalid');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen(page, 'brand-editor-discard');
 
   await page.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('button', { name: /^Nike Pegasus/ }).click();
   await expect(page.getByText('Size to buy')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'brand');
 
   await page.getByRole('button', { name: 'Edit Nike' }).first().click();

@@ -58,7 +58,7 @@ test('last look, viewer and editor, full', async ({ page }) => {
   await expect(page.getByText(/^Your note from/)).toBeVisible();
   await captureScreen(page, 'style-editor-same-again');
 
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Edit Colour');
   await addLibraryPhoto(page);
   await expect(page.getByRole('button', { name: 'Photo 4 of 4' })).toBeAttached();
