@@ -7,16 +7,25 @@ import { RING_CHARTS } from '@/lib/size-charts/rings';
 import { listShoeCharts } from '@/lib/size-charts/shoes';
 import { WOMEN_CLOTHING_CHARTS } from '@/lib/size-charts/women-clothing';
 
-const CHARTS_WITHOUT_GROUP = [...listShoeCharts(null), ...RING_CHARTS];
-
-const CHARTS_BY_GROUP: Record<SizingGroup, SizeChart[]> = {
-  women: [...WOMEN_CLOTHING_CHARTS, ...BRA_CHARTS, ...listShoeCharts('women'), ...RING_CHARTS],
-  men: [...MEN_CLOTHING_CHARTS, ...listShoeCharts('men'), ...RING_CHARTS],
-  child: [...CHILD_CLOTHING_CHARTS, ...listShoeCharts('child'), ...RING_CHARTS],
-};
-
-/** Where a system has several charts, an earlier one takes precedence. */
+/**
+ * Where a system has several charts, an earlier one takes precedence. Each module builds its
+ * charts on first use, so a branch refers only to the modules that it needs.
+ */
 export function listCharts(category: SizeCategory, sizingGroup: SizingGroup | null): SizeChart[] {
-  const charts = sizingGroup === null ? CHARTS_WITHOUT_GROUP : CHARTS_BY_GROUP[sizingGroup];
-  return charts.filter((chart) => chart.category === category);
+  if (category === 'shoes') return listShoeCharts(sizingGroup);
+  if (category === 'ring') return RING_CHARTS;
+  return listClothingCharts(sizingGroup).filter((chart) => chart.category === category);
+}
+
+function listClothingCharts(sizingGroup: SizingGroup | null): SizeChart[] {
+  switch (sizingGroup) {
+    case 'women':
+      return [...WOMEN_CLOTHING_CHARTS, ...BRA_CHARTS];
+    case 'men':
+      return MEN_CLOTHING_CHARTS;
+    case 'child':
+      return CHILD_CLOTHING_CHARTS;
+    case null:
+      return [];
+  }
 }

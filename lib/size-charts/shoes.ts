@@ -46,6 +46,11 @@ const ADULT_CHARTS = [
   ),
 ];
 
+const ADULT_US_CHARTS = {
+  women: createChart('US', 'women', createFormulaLookup(adult.US.women)),
+  men: createChart('US', 'men', createFormulaLookup(adult.US.men)),
+};
+
 const UNMARKED_CHILD_CHARTS = [
   createChart('EU', 'child', createChildTableLookup('EU', child.range)),
   createChart('JP', 'child', createFormulaLookup(child.JP, child.range)),
@@ -62,6 +67,5 @@ const CHILD_CHARTS = [
 export function listShoeCharts(sizingGroup: SizingGroup | null): SizeChart[] {
   if (sizingGroup === null) return [...ADULT_CHARTS, ...UNMARKED_CHILD_CHARTS];
   if (sizingGroup === 'child') return [...CHILD_CHARTS, ...ADULT_CHARTS];
-  const usChart = createChart('US', sizingGroup, createFormulaLookup(adult.US[sizingGroup]));
-  return [...ADULT_CHARTS, usChart, ...CHILD_CHARTS];
+  return [...ADULT_CHARTS, ADULT_US_CHARTS[sizingGroup], ...CHILD_CHARTS];
 }
