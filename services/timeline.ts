@@ -1,11 +1,11 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder, type Simplify, type SqlBool } from 'kysely';
 
 import type { CalendarDate } from '@/lib/calendar-date';
 import type { Profile } from '@/lib/schemas/profile';
 import type { TimelineEntry, TimelineFilter } from '@/lib/timeline/entries';
 import { toBrandRecord } from '@/services/brand-records';
 import { FIRST_PAGE_CURSOR, PAGE_QUERY_LIMIT, toPage, type Page } from '@/services/database/pages';
-import type { Database } from '@/services/database/tables';
+import type { Database, Tables } from '@/services/database/tables';
 import { toStyleRecord } from '@/services/style-records';
 import { listMeasurementRows, type TimelineRow } from '@/services/timeline-measurements';
 
@@ -88,14 +88,7 @@ async function listBrandRows(
   { profile }: TimelineRequest,
   cursor: string,
 ): Promise<TimelineRow[]> {
-  const rows = await db
-    .selectFrom('brandRecords')
-    .selectAll()
-    .where('profileId', '=', profile.id)
-    .where('sortKey', '<', cursor)
-    .orderBy('sortKey', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
+  const rows = await listRowsBelow(db.selectFrom('brandRecords').selectAll(), profile.id, cursor);
   return rows.map((row) => ({
     sortKey: row.sortKey,
     entry: { kind: 'brandRecord', id: row.id, date: row.recordDate, record: toBrandRecord(row) },
@@ -107,18 +100,23 @@ async function listStyleRows(
   { profile }: TimelineRequest,
   cursor: string,
 ): Promise<TimelineRow[]> {
-  const rows = await db
-    .selectFrom('styleRecords')
-    .selectAll()
-    .where('profileId', '=', profile.id)
-    .where('sortKey', '<', cursor)
-    .orderBy('sortKey', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
+  const rows = await listRowsBelow(db.selectFrom('styleRecords').selectAll(), profile.id, cursor);
   return rows.map((row) => ({
     sortKey: row.sortKey,
     entry: { kind: 'styleRecord', id: row.id, date: row.date, record: toStyleRecord(row) },
   }));
+}
+
+function listRowsBelow<Table extends 'brandRecords' | 'styleRecords', Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  profileId: string,
+  cursor: string,
+): Promise<Simplify<Row>[]> {
+  return query
+    .where(sql<SqlBool>`profileId = ${profileId} and sortKey < ${cursor}`)
+    .orderBy(sql`sortKey`, 'desc')
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
 }
 
 async function listExpiredRows(
