@@ -142,6 +142,11 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/consistent-type-assertions': 'off' },
   },
   {
+    // A merged interface must repeat the type parameters of the original.
+    files: ['components/layout/flat-list.d.ts'],
+    rules: { '@typescript-eslint/no-unused-vars': 'off' },
+  },
+  {
     files: TEST_FILES,
     // Jest types asymmetric matchers, such as expect.any(String), as any.
     rules: { '@typescript-eslint/no-unsafe-assignment': 'off' },

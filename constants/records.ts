@@ -30,6 +30,8 @@ export type CutTendency = (typeof CUT_TENDENCIES)[number];
 export const STYLE_CATEGORIES = ['haircut', 'colour', 'perm', 'nails', 'lashes', 'outfit'] as const;
 export type StyleCategory = (typeof STYLE_CATEGORIES)[number];
 
+export const SATISFACTION_LEVELS = [1, 2, 3, 4, 5];
+
 /** The kinds of brand and styling record that a scenario can list. */
 export const RECORD_TYPES = [...ITEM_TYPES, ...STYLE_CATEGORIES] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TabParamList } from '@/app/routes';
@@ -10,10 +9,13 @@ import { Touchable } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/appearance';
 import { SIZES } from '@/constants/theme';
 import { getKeys } from '@/lib/object-keys';
+import { useFormat } from '@/providers/format-provider';
 import { useTheme } from '@/providers/theme-provider';
 import { playSelectionHaptic } from '@/services/device/haptics';
 
-const TAB_ICONS: Record<keyof TabParamList, IconName> = {
+type TabName = keyof TabParamList;
+
+const TAB_ICONS: Record<TabName, IconName> = {
   Home: 'home-variant',
   Timeline: 'history',
   Search: 'magnify',
@@ -22,11 +24,10 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 
 /** Unlike the navigator's own bar, this one grows with the system font scale. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const activeName = state.routes[state.index]?.name;
 
-  function selectTab(name: keyof TabParamList): void {
+  function selectTab(name: TabName): void {
     playSelectionHaptic();
     navigation.navigate(name);
   }
@@ -42,24 +43,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         },
       ]}
     >
-      {getKeys(TAB_ICONS).map((name) => {
-        const color = name === activeName ? 'accent' : 'secondaryText';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={name === activeName}
-            onPress={() => selectTab(name)}
-            style={styles.tab}
-          >
-            <Icon name={TAB_ICONS[name]} color={color} size={26} />
-            <AppText variant="pill" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {t(`common.tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {getKeys(TAB_ICONS).map((name) => (
+        <TabButton key={name} name={name} isSelected={name === activeName} onSelect={selectTab} />
+      ))}
     </View>
+  );
+}
+
+type TabButtonProps = { name: TabName; isSelected: boolean; onSelect: (name: TabName) => void };
+
+function TabButton({ name, isSelected, onSelect }: TabButtonProps): ReactNode {
+  const { t } = useFormat();
+  const color = isSelected ? 'accent' : 'secondaryText';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon name={TAB_ICONS[name]} color={color} size={26} />
+      <AppText variant="pill" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {t(`common.tabs.${name}`)}
+      </AppText>
+    </Touchable>
   );
 }
 

@@ -23,24 +23,20 @@ export function BrandFilter({
   return (
     <FlatList
       horizontal
+      strictMode
       role="radiogroup"
       accessibilityLabel={t('brands.filter')}
       data={brands}
       extraData={selectedId}
       renderItem={({ item: { id, name } }) => (
-        <Chip
-          role="radio"
-          label={name}
-          isSelected={id === selectedId}
-          onPress={() => onSelect(id)}
-        />
+        <BrandChip id={id} label={name} isSelected={id === selectedId} onSelect={onSelect} />
       )}
       ListHeaderComponent={
-        <Chip
-          role="radio"
+        <BrandChip
+          id={null}
           label={t('common.all')}
           isSelected={selectedId === null}
-          onPress={() => onSelect(null)}
+          onSelect={onSelect}
         />
       }
       initialNumToRender={5}
@@ -51,6 +47,17 @@ export function BrandFilter({
       contentContainerStyle={styles.chips}
     />
   );
+}
+
+type BrandChipProps = Pick<BrandFilterProps, 'onSelect'> & {
+  id: string | null;
+  label: string;
+  isSelected: boolean;
+};
+
+/** A component of its own, so that React Compiler keeps each chip when the list changes. */
+function BrandChip({ id, label, isSelected, onSelect }: BrandChipProps): ReactNode {
+  return <Chip role="radio" label={label} isSelected={isSelected} onPress={() => onSelect(id)} />;
 }
 
 const styles = StyleSheet.create({

@@ -34,7 +34,7 @@ export function BrandRecordList({
   return (
     <PagedList
       query={recordsQuery}
-      initialNumToRender={2}
+      initialNumToRender={1}
       renderItem={(record) => <BrandRecordCard record={record} />}
       header={
         <>

@@ -31,6 +31,7 @@ export function PagedList<Item extends { id: string }>({
     <QueryContent query={query}>
       {(items) => (
         <FlatList
+          strictMode
           data={items}
           renderItem={({ item, index }) => renderItem(item, index)}
           ListHeaderComponent={header}

@@ -37,6 +37,7 @@ export function SearchResultList({
   return (
     <FlatList
       ref={listRef}
+      strictMode
       data={items}
       renderItem={({ item }) => (
         <SearchResultRow

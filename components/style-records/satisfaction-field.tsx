@@ -8,8 +8,8 @@ import type { StyleFormControl } from '@/components/style-records/style-form-con
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
+import { SATISFACTION_LEVELS } from '@/constants/records';
 import { SIZES, SPACING } from '@/constants/theme';
-import { SATISFACTION_LEVELS } from '@/lib/schemas/style-record';
 import { playSelectionHaptic } from '@/services/device/haptics';
 
 /** In the order of SATISFACTION_LEVELS. */

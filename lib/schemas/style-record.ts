@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
-import { STYLE_CATEGORIES } from '@/constants/records';
+import { SATISFACTION_LEVELS, STYLE_CATEGORIES } from '@/constants/records';
 import { withMessage } from '@/lib/schemas/issues';
 import {
   calendarDateSchema,
@@ -10,8 +10,6 @@ import {
   photoNamesSchema,
   type StoredRecord,
 } from '@/lib/schemas/primitives';
-
-export const SATISFACTION_LEVELS = [1, 2, 3, 4, 5];
 
 export const styleRecordSchema = z.object({
   category: z.enum(STYLE_CATEGORIES),

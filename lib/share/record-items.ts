@@ -1,10 +1,11 @@
+import { SATISFACTION_LEVELS } from '@/constants/records';
 import { describeBrandAdvice, type BrandAdvice } from '@/lib/brand-advice';
 import { formatDate } from '@/lib/format/dates';
 import type { FormatContext } from '@/lib/format/format-context';
 import { formatBrandSize } from '@/lib/format/sizes';
 import { joinCaption } from '@/lib/format/text';
 import { maskText } from '@/lib/masking';
-import { SATISFACTION_LEVELS, type StyleRecord } from '@/lib/schemas/style-record';
+import type { StyleRecord } from '@/lib/schemas/style-record';
 import { chooseValueLayout, type ShareItem } from '@/lib/share/share-item';
 
 export function createBrandItem(advice: BrandAdvice, format: FormatContext): ShareItem {
