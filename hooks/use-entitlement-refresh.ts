@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppStateChange } from '@/hooks/use-app-state-change';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 import { useServices } from '@/providers/services-provider';
 import { refreshEntitlement } from '@/services/billing';
 import { hasPremium } from '@/services/entitlements';
@@ -13,7 +13,7 @@ import { logError } from '@/services/logging';
 export function useEntitlementRefresh(): void {
   const services = useServices();
   const queryClient = useQueryClient();
-  const { isPremium } = useAppData().subscription;
+  const { isPremium } = useSubscription();
 
   async function checkCacheAge(): Promise<void> {
     if ((await hasPremium(services.db)) !== isPremium) await queryClient.invalidateQueries();

@@ -1,6 +1,6 @@
 import { FREE_RECORD_LIMIT } from '@/constants/limits';
 import { useLimitSheet } from '@/hooks/use-limit-sheet';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 import type { LimitedTable } from '@/services/entitlements';
 
 /**
@@ -11,7 +11,7 @@ export function useLastFreeRecord(
   table: LimitedTable,
   isNewRecord: boolean,
 ): (() => void) | undefined {
-  const { isPremium, recordCounts } = useAppData().subscription;
+  const { isPremium, recordCounts } = useSubscription();
   const showLimitSheet = useLimitSheet();
   const isLastFreeRecord =
     isNewRecord && !isPremium && recordCounts[table] === FREE_RECORD_LIMIT - 1;

@@ -10,11 +10,11 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useDeleteAll } from '@/hooks/use-delete-all';
 import { matchesConfirmWord } from '@/lib/confirm-word';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 
 export function DeleteAllScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isPremium } = useAppData().subscription;
+  const { isPremium } = useSubscription();
   const [text, setText] = useState('');
   const { isDeleting, incompleteSteps, confirmDeletion } = useDeleteAll();
   const isIncomplete = incompleteSteps.length > 0;

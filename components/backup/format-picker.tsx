@@ -14,7 +14,7 @@ import type { ExportFormat } from '@/hooks/use-backup-export';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { getKeys } from '@/lib/object-keys';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 
 const APPEARANCES: Record<ExportFormat, Appearance> = {
   text: { icon: 'text-box-outline', tone: 'teal' },
@@ -52,7 +52,7 @@ type FormatRowProps = { format: ExportFormat; isSelected: boolean; onPress: () =
 
 function FormatRow({ format, isSelected, onPress }: FormatRowProps): ReactNode {
   const { t } = useTranslation();
-  const { isPremium } = useAppData().subscription;
+  const { isPremium } = useSubscription();
   const isCompact = useCompactLayout();
 
   return (

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { FREE_RECORD_LIMIT } from '@/constants/limits';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 import type { LimitedTable } from '@/services/entitlements';
 
 export function RecordUsageCaption({ table }: { table: LimitedTable }): ReactNode {
   const { t } = useTranslation();
-  const { isPremium, recordCounts } = useAppData().subscription;
+  const { isPremium, recordCounts } = useSubscription();
   if (isPremium) return null;
 
   const used = Math.min(recordCounts[table], FREE_RECORD_LIMIT);

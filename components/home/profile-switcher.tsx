@@ -14,7 +14,7 @@ import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { useUpdateSettings } from '@/hooks/use-settings';
 import { getProfileName } from '@/lib/format/labels';
 import type { Profile } from '@/lib/schemas/profile';
-import { useAppData } from '@/providers/app-data-provider';
+import { useAppData, useSubscription } from '@/providers/app-data-provider';
 import { useFormat } from '@/providers/format-provider';
 import { useSheets } from '@/providers/sheet-provider';
 import { useTheme } from '@/providers/theme-provider';
@@ -45,7 +45,8 @@ export function ProfileSwitcher({ activeProfile }: { activeProfile: Profile }): 
 function useProfileSheet(activeProfileId: string): () => void {
   const { t } = useFormat();
   const navigation = useNavigation();
-  const { profiles, subscription } = useAppData();
+  const { profiles } = useAppData();
+  const subscription = useSubscription();
   const { chooseOption } = useSheets();
   const updateSettings = useUpdateSettings();
   const requirePremium = usePremiumGate();

@@ -8,13 +8,13 @@ import { RowGroup } from '@/components/ui/row-group';
 import { RowLayout } from '@/components/ui/row-layout';
 import { useGoBack } from '@/hooks/use-go-back';
 import { formatRenewal } from '@/lib/format/subscription';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 import { useFormat } from '@/providers/format-provider';
 
 export function ActiveSubscription(): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { entitlement } = useAppData().subscription;
+  const { entitlement } = useSubscription();
   const goBack = useGoBack();
 
   return (

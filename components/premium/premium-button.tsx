@@ -6,7 +6,7 @@ import { PremiumPill } from '@/components/ui/premium-pill';
 import type { IconName } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 import type { PremiumFeature } from '@/services/errors';
 
 type PremiumButtonProps = {
@@ -18,7 +18,7 @@ type PremiumButtonProps = {
 
 /** On the free tier it carries the Premium pill and opens the Paywall instead. */
 export function PremiumButton({ feature, label, icon, onPress }: PremiumButtonProps): ReactNode {
-  const { isPremium } = useAppData().subscription;
+  const { isPremium } = useSubscription();
   const requirePremium = usePremiumGate();
 
   function handlePress(): void {

@@ -15,14 +15,14 @@ import { useCheckout, usePlans, type Checkout } from '@/hooks/use-billing';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useGoBack } from '@/hooks/use-go-back';
 import { usePriceFormat } from '@/hooks/use-price-format';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 import type { Plan, PlanId } from '@/services/app-services';
 import type { PremiumFeature } from '@/services/errors';
 
 /** feature is what the user tried to do, which the heading names. */
 export function PremiumOffer({ feature }: { feature?: PremiumFeature }): ReactNode {
   const { t } = useTranslation();
-  const { entitlement } = useAppData().subscription;
+  const { entitlement } = useSubscription();
   const { data: plans, error, isLoading, refetch } = usePlans();
   const checkout = useCheckout();
   const goBack = useGoBack();

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/list-row';
 import type { FormatContext } from '@/lib/format/format-context';
 import { formatFreeUsage, formatRenewal } from '@/lib/format/subscription';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 import { useFormat } from '@/providers/format-provider';
 import type { Subscription } from '@/services/app-data';
 
 export function SubscriptionRow(): ReactNode {
   const format = useFormat();
   const navigation = useNavigation();
-  const { subscription } = useAppData();
+  const subscription = useSubscription();
 
   return (
     <ListRow

@@ -15,7 +15,7 @@ import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { useShareActions } from '@/hooks/use-share-actions';
 import type { ShareContent } from '@/lib/share/content';
 import { formatShareText } from '@/lib/share/text';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 import { useAuthorization } from '@/providers/authorization-provider';
 
 type PreviewStepProps = {
@@ -33,7 +33,7 @@ export function PreviewStep({
   onRequestMedium,
 }: PreviewStepProps): ReactNode {
   const { t } = useTranslation();
-  const { isPremium } = useAppData().subscription;
+  const { isPremium } = useSubscription();
   const { isAuthorized } = useAuthorization();
   const requirePremium = usePremiumGate();
   const copyText = useCopy();

@@ -12,7 +12,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import type { ShareTemplate } from '@/lib/share/templates';
-import { useAppData } from '@/providers/app-data-provider';
+import { useSubscription } from '@/providers/app-data-provider';
 
 type TemplateStepProps = {
   profileId: string;
@@ -64,7 +64,7 @@ function NewTemplateRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requirePremium = usePremiumGate();
-  const { isPremium } = useAppData().subscription;
+  const { isPremium } = useSubscription();
 
   function openEditor(): void {
     if (requirePremium('customTemplates')) navigation.navigate('TemplateEditor', {});

@@ -3,9 +3,17 @@ import type { ComponentType } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { HistorySection } from '@/components/values/history-section';
+import { ValueRow } from '@/components/values/value-row';
 import { PAGE_SIZE } from '@/constants/limits';
 import { seedGeneratedData } from '@/dev/sample-data/generated';
-import { enterText, openTab, press, renderApp, renderScenario } from '@/tests/support/render-app';
+import {
+  enterText,
+  openTab,
+  press,
+  renderApp,
+  renderScenario,
+  saveEditor,
+} from '@/tests/support/render-app';
 import { createTestContext, grantPremium, type TestContext } from '@/tests/support/test-context';
 import { traceStatements } from '@/tests/support/trace-statements';
 
@@ -66,15 +74,15 @@ test.each(Object.entries(SCREENS))(
   },
 );
 
-describe('typing', () => {
-  /** An element gets a new props object whenever its parent renders. */
-  async function countRerenders<Props>(type: ComponentType<Props>, action: () => Promise<void>) {
-    const listProps = () => screen.UNSAFE_getAllByType(type).map(({ props }): unknown => props);
-    const initialProps = listProps();
-    await action();
-    return listProps().filter((props) => !initialProps.includes(props)).length;
-  }
+/** An element gets a new props object whenever its parent renders. */
+async function countRerenders<Props>(type: ComponentType<Props>, action: () => Promise<void>) {
+  const listProps = () => screen.UNSAFE_getAllByType(type).map(({ props }): unknown => props);
+  const initialProps = listProps();
+  await action();
+  return listProps().filter((props) => !initialProps.includes(props)).length;
+}
 
+describe('typing', () => {
   test('a size in the brand editor does not re-render the chips', async () => {
     await renderScenario(await getSeededContext(200), 'Buying clothes');
     await press('New brand record');
@@ -91,4 +99,17 @@ describe('typing', () => {
 
     expect(await countRerenders(HistorySection, () => enterText('Foot length', '245'))).toBe(0);
   });
+});
+
+test('saving a brand record does not re-render the measurements above the list', async () => {
+  const context = await createTestContext();
+  await grantPremium(context);
+  await seedGeneratedData(context.db, 200);
+  await renderScenario(context, 'Buying shoes');
+  await press('New brand record');
+  await enterText('Brand', 'Veja');
+  await enterText('Size', '39');
+  await press('Just right', 'radio');
+
+  expect(await countRerenders(ValueRow, saveEditor)).toBe(0);
 });
