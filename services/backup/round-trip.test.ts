@@ -21,8 +21,9 @@ import {
   takeSnapshot,
 } from '@/tests/support/backup-helpers';
 import { seedBrandRecord, seedStyleRecord } from '@/tests/support/seed';
+import { seedUserData } from '@/tests/support/seed-user-data';
 import { createTestContext, grantPremium } from '@/tests/support/test-context';
-import { seedUserData, userDataArbitrary } from '@/tests/support/user-data-arbitrary';
+import { userDataArbitrary } from '@/tests/support/user-data-arbitrary';
 
 const LONG_TIMEOUT_MS = 180_000;
 

@@ -15,6 +15,18 @@ import type { StyleRecordInput } from '@/lib/schemas/style-record';
 
 export const SELF = { profileId: SELF_PROFILE_ID };
 
+export const PHONE = '+44 7700 900142';
+
+export const COLOUR_RECORD = {
+  category: 'colour',
+  date: '2026-12-05',
+  shop: 'Studio Nine',
+  stylist: 'Jo',
+  colourCode: '7/43',
+  satisfaction: 4,
+  nextTimeChange: 'Half a tone cooler',
+} as const;
+
 const STORED_COLUMNS = { ...SELF, id: 'record-id', createdAt: '2027-01-10T10:00:00.000Z' };
 
 export function buildBrandRecord(overrides: Partial<BrandRecordInput> = {}): BrandRecordInput {

@@ -1,3 +1,4 @@
+import { createDeferred } from '@/tests/support/deferred';
 import { press } from '@/tests/support/render-app';
 import type { TestContext } from '@/tests/support/test-context';
 
@@ -9,11 +10,10 @@ export async function addPhoto(option: 'Take a photo' | 'Choose from library' = 
 /** Keeps the next pick open, as the camera does, until the returned function is called. */
 export function deferNextPick({ photoPicker }: TestContext) {
   const { pickPhotos } = photoPicker;
-  let finishPick = () => {};
-  const finished = new Promise<void>((resolve) => (finishPick = resolve));
+  const deferred = createDeferred();
   jest.spyOn(photoPicker, 'pickPhotos').mockImplementationOnce(async (source, maxCount) => {
-    await finished;
+    await deferred.promise;
     return pickPhotos(source, maxCount);
   });
-  return finishPick;
+  return deferred.resolve;
 }

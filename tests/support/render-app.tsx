@@ -56,6 +56,11 @@ export async function enterText(label: Name, text: string) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+export async function pickDate(label: string, date: string) {
+  await press(`${label}: Add date`);
+  await enterText(label, date);
+}
+
 export function openScenario(title: string) {
   return press(new RegExp(`^${title},`));
 }

@@ -32,9 +32,26 @@ export function seedStyleRecord(
   return saveStyleRecord(context, { profileId }, buildStyleRecord(overrides));
 }
 
+export async function seedStyleRecords(
+  context: TestContext,
+  recordCount: number,
+  overrides: Partial<StyleRecordInput> = {},
+) {
+  for (let count = 0; count < recordCount; count += 1) await seedStyleRecord(context, overrides);
+}
+
 /** Resolves to the name of a new photo file, which no record refers to yet. */
 export function seedPhoto({ photoStore }: TestContext) {
   return photoStore.writePhoto(Uint8Array.of(0xff, 0xd8));
+}
+
+/** Resolves to the names of the photos. */
+export async function seedHaircutWithPhotos(context: TestContext, photoCount: number) {
+  const photoNames = await Promise.all(
+    Array.from({ length: photoCount }, () => seedPhoto(context)),
+  );
+  await seedStyleRecord(context, { photoNames });
+  return photoNames;
 }
 
 export function getStoredPhotoNames({ photoStore }: TestContext) {

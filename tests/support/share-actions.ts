@@ -3,16 +3,24 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { CustomTemplateInput } from '@/lib/schemas/share-template';
 import { saveDetail } from '@/services/profile-entries';
 import { saveCustomTemplate } from '@/services/share-templates';
-import { SELF } from '@/tests/support/builders';
+import { PHONE, SELF } from '@/tests/support/builders';
 import { openScenario, press, renderApp } from '@/tests/support/render-app';
-import { grantPremium, type TestContext } from '@/tests/support/test-context';
+import { seedMeasurement } from '@/tests/support/seed';
+import { createTestContext, grantPremium, type TestContext } from '@/tests/support/test-context';
 
-export const PHONE = '+44 7700 900142';
 const ADDRESS = '1 Sample Street';
 
 export async function seedContactDetails({ db }: TestContext) {
   await saveDetail(db, SELF, { key: 'phone', value: PHONE });
   await saveDetail(db, SELF, { key: 'address', value: ADDRESS });
+}
+
+export async function createSizesContext() {
+  const context = await createTestContext();
+  await seedMeasurement(context, { fieldKey: 'topSizeLetter', value: 'M' });
+  await seedMeasurement(context, { fieldKey: 'ringSizeUs', value: '6' });
+  await seedContactDetails(context);
+  return context;
 }
 
 /** Leaves Premium active. */
@@ -26,6 +34,14 @@ export async function openShareBuilder(context: TestContext, scenarioTitle = 'Bu
   await openScenario(scenarioTitle);
   await press('Share');
   await screen.findByText('What’s it for?');
+}
+
+export async function openGiftChecklist({ isPremium = false } = {}) {
+  const context = await createSizesContext();
+  if (isPremium) await grantPremium(context);
+  await openShareBuilder(context);
+  await press('Gift sizes');
+  return context;
 }
 
 export function findCheckbox(label: string) {

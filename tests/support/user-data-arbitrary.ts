@@ -10,7 +10,6 @@ import {
   PREFERENCE_CATEGORIES,
   PROFILE_KINDS,
   RECORD_TYPES,
-  SELF_PROFILE_ID,
   STYLE_CATEGORIES,
   type ProfileKind,
 } from '@/constants/records';
@@ -34,15 +33,6 @@ import {
 import { convertLength } from '@/lib/length';
 import { documentSchema } from '@/lib/schemas/document';
 import { measurementSchema } from '@/lib/schemas/measurement';
-import { saveBrandRecord } from '@/services/brand-records';
-import { saveMeasurements } from '@/services/measurements';
-import { savePrescription } from '@/services/prescriptions';
-import { saveDetail, saveDocument, savePreference } from '@/services/profile-entries';
-import { createProfile } from '@/services/profiles';
-import { updateSettings } from '@/services/settings';
-import { saveCustomTemplate } from '@/services/share-templates';
-import { saveStyleRecord } from '@/services/style-records';
-import type { TestContext } from '@/tests/support/test-context';
 
 type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -224,57 +214,4 @@ export const userDataArbitrary = fc.record({
   }),
 });
 
-/** context needs Premium. */
-export async function seedUserData(context: TestContext, data: ValueOf<typeof userDataArbitrary>) {
-  const { db } = context;
-  await seedProfile(context, SELF_PROFILE_ID, data.self);
-  for (const input of data.prescriptions) await savePrescription(db, SELF_PROFILE_ID, input);
-  for (const other of data.others)
-    await seedProfile(context, await createProfile(db, other.profile), other);
-
-  for (const [index, { fieldKeys, recordTypes, ...scenario }] of data.customScenarios.entries()) {
-    const lists = {
-      fieldKeys: JSON.stringify(fieldKeys),
-      recordTypes: JSON.stringify(recordTypes),
-    };
-    const row = {
-      ...scenario,
-      ...lists,
-      id: `custom-${index}`,
-      createdAt: new Date(index).toISOString(),
-    };
-    await db.insertInto('customScenarios').values(row).execute();
-  }
-  for (const [position, id] of data.hiddenScenarioIds.entries()) {
-    await db.insertInto('scenarioLayout').values({ id, position, hidden: 1 }).execute();
-  }
-  for (const template of data.templates) await saveCustomTemplate(db, undefined, template);
-  await updateSettings(context.keyValueStore, data.settings);
-}
-
-async function seedProfile(
-  context: TestContext,
-  profileId: string,
-  data: ValueOf<ReturnType<typeof createProfileData>>,
-) {
-  const { db, photoStore } = context;
-  const target = { profileId };
-  const writePhotos = (contents: Uint8Array[]) => Promise.all(contents.map(photoStore.writePhoto));
-
-  for (const input of data.measurements) await saveMeasurements(db, profileId, [input]);
-  for (const input of data.preferences) await savePreference(db, target, input);
-  for (const input of data.details) await saveDetail(db, target, input);
-  for (const input of data.documents) await saveDocument(db, target, input);
-  for (const input of data.brandRecords) {
-    await saveBrandRecord(context, target, {
-      ...input,
-      photoNames: await writePhotos(input.photos),
-    });
-  }
-  for (const input of data.styleRecords) {
-    await saveStyleRecord(context, target, {
-      ...input,
-      photoNames: await writePhotos(input.photos),
-    });
-  }
-}
+export type GeneratedUserData = ValueOf<typeof userDataArbitrary>;
