@@ -5,10 +5,12 @@ import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { listBrandRecords } from '@/services/brand-records';
 import { SELF } from '@/tests/support/builders';
 import { silenceErrorLog } from '@/tests/support/error-log';
+import { openNewBrandRecord } from '@/tests/support/record-actions';
 import {
   enterText,
   longPress,
   openScenario,
+  pickDate,
   press,
   pressTwice,
   renderApp,
@@ -29,10 +31,7 @@ async function getShoeRecords() {
 }
 
 describe('a new record', () => {
-  beforeEach(async () => {
-    await renderScenario(context, 'Buying shoes');
-    await press('New brand record');
-  });
+  beforeEach(() => openNewBrandRecord(context));
 
   async function fillRequiredFields() {
     await enterText('Brand', 'Veja');
@@ -66,8 +65,7 @@ describe('a new record', () => {
     await press('EU', 'radio');
     await press('Runs small', 'radio');
     await enterText('Size for next time', '40');
-    await press('Bought on: Add date');
-    await enterText('Bought on', '2026-12-18');
+    await pickDate('Bought on', '2026-12-18');
     await enterText('Price', '19,90');
     await enterText('Currency', 'eur');
     await enterText('Note', 'Narrow toe');

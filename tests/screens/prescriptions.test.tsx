@@ -3,6 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 
 import { silenceErrorLog } from '@/tests/support/error-log';
 import { seedPrescription } from '@/tests/support/prescription-fixtures';
+import { openNewPrescription } from '@/tests/support/record-actions';
 import {
   enterText,
   longPress,
@@ -15,13 +16,6 @@ import {
 import { createTestContext, failStatements } from '@/tests/support/test-context';
 
 const STORED_TEXTS = { sphereRight: '-2.25', cylinderRight: '-0.5', axisRight: '175' };
-
-async function openNewPrescription() {
-  const context = await renderApp();
-  await openScenario('Getting glasses');
-  await press('Add Prescription');
-  return context;
-}
 
 async function openStoredPrescription({ sensitive } = { sensitive: false }) {
   const context = await createTestContext();

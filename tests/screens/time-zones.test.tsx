@@ -7,9 +7,9 @@ import { getExpiry } from '@/lib/document-expiry';
 import { parsePickerDates } from '@/services/device/picker-dates';
 import { saveDetail, saveDocument } from '@/services/profile-entries';
 import { SELF } from '@/tests/support/builders';
+import { openNewPrescription } from '@/tests/support/record-actions';
 import {
   enterText,
-  openScenario,
   press,
   renderApp,
   renderScenario,
@@ -89,9 +89,7 @@ describe.each(TIME_ZONES)('in $timeZone', ({ timeZone, offsetMinutes, boundaryTi
   });
 
   test('a new prescription is dated on the local day', async () => {
-    await renderApp();
-    await openScenario('Getting glasses');
-    await press('Add Prescription');
+    await openNewPrescription();
 
     await enterText('Sphere, right', '-1');
     await saveEditor();

@@ -14,7 +14,12 @@ import {
   renderApp,
   saveEditor,
 } from '@/tests/support/render-app';
-import { seedBrandRecord, seedMeasurement, seedStyleRecord } from '@/tests/support/seed';
+import {
+  seedBrandRecord,
+  seedMeasurement,
+  seedStyleRecord,
+  seedStyleRecords,
+} from '@/tests/support/seed';
 import { seedHistory } from '@/tests/support/seed-history';
 import { createTestContext, failStatements, type TestContext } from '@/tests/support/test-context';
 
@@ -178,7 +183,7 @@ describe('adding from the timeline', () => {
   });
 
   test('a styling record at the free limit opens the Paywall', async () => {
-    for (let count = 0; count < FREE_RECORD_LIMIT; count += 1) await seedStyleRecord(context);
+    await seedStyleRecords(context, FREE_RECORD_LIMIT);
     await openTab(context, 'Timeline');
 
     await press('Add a record');

@@ -1,3 +1,4 @@
+import { createDeferred } from '@/tests/support/deferred';
 import type { TestContext } from '@/tests/support/test-context';
 
 /**
@@ -47,11 +48,10 @@ export const WRITE_PATTERN = /^(insert|replace|update|delete)\b/;
 /** Keeps each write statement pending, as on a slow phone, until the returned function is called. */
 export function deferWrites({ connection }: TestContext) {
   const { getAllAsync } = connection;
-  let resumeWrites = () => {};
-  const resumed = new Promise<void>((resolve) => (resumeWrites = resolve));
+  const deferred = createDeferred();
   connection.getAllAsync = async (sql, parameters) => {
-    if (WRITE_PATTERN.test(sql)) await resumed;
+    if (WRITE_PATTERN.test(sql)) await deferred.promise;
     return getAllAsync(sql, parameters);
   };
-  return resumeWrites;
+  return deferred.resolve;
 }
