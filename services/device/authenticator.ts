@@ -10,22 +10,35 @@ import { Platform } from 'react-native';
 import type { AuthenticationResult, Authenticator } from '@/services/app-services';
 import { logError } from '@/services/logging';
 
+/** By this time the prompt covers the app, so no further call can come from a tap. */
+const PROMPT_DISPLAY_TIMEOUT_MS = 2000;
+
+type PendingPrompt = { result: Promise<AuthenticationResult>; startTime: number };
+
 export function createAuthenticator(): Authenticator {
-  let pendingResult: Promise<AuthenticationResult> | null = null;
+  let pendingPrompt: PendingPrompt | null = null;
 
   function authenticate(
     promptMessage: string,
     cancelLabel?: string,
   ): Promise<AuthenticationResult> {
-    pendingResult ??= showPrompt(promptMessage, cancelLabel)
+    if (pendingPrompt && !isInterrupted(pendingPrompt)) return pendingPrompt.result;
+
+    const result = showPrompt(promptMessage, cancelLabel)
       .catch(reportFailure)
       .finally(() => {
-        pendingResult = null;
+        if (pendingPrompt?.result === result) pendingPrompt = null;
       });
-    return pendingResult;
+    pendingPrompt = { result, startTime: Date.now() };
+    return result;
   }
 
   return { authenticate };
+}
+
+/** Android can dismiss a prompt without settling it. A later call is then the user's retry. */
+function isInterrupted({ startTime }: PendingPrompt): boolean {
+  return Platform.OS === 'android' && Date.now() - startTime > PROMPT_DISPLAY_TIMEOUT_MS;
 }
 
 async function showPrompt(

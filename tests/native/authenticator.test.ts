@@ -59,14 +59,18 @@ test('logs a native rejection and returns failed', async () => {
   expect(warn).toHaveBeenCalledTimes(1);
 });
 
-test('shares one prompt between concurrent calls', async () => {
-  const { authenticate } = createAuthenticator();
+test.each(['android', 'ios'] as const)(
+  'on %s, concurrent calls share one prompt',
+  async (platform) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const { authenticate } = createAuthenticator();
 
-  const results = await Promise.all([authenticate('Unlock'), authenticate('Reveal')]);
+    const results = await Promise.all([authenticate('Unlock'), authenticate('Reveal')]);
 
-  expect(results).toEqual(['success', 'success']);
-  expect(authenticateAsync).toHaveBeenCalledTimes(1);
-});
+    expect(results).toEqual(['success', 'success']);
+    expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('prompts again after the previous prompt has settled', async () => {
   const { authenticate } = createAuthenticator();
@@ -75,6 +79,18 @@ test('prompts again after the previous prompt has settled', async () => {
   await authenticate('Reveal');
 
   expect(authenticateAsync).toHaveBeenCalledTimes(2);
+});
+
+test('on Android, a retry replaces a prompt that never settled', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const getTime = jest.spyOn(Date, 'now').mockReturnValue(0);
+  authenticateAsync.mockReturnValueOnce(new Promise(() => {}));
+  const { authenticate } = createAuthenticator();
+  void authenticate('Unlock');
+
+  getTime.mockReturnValue(10_000);
+
+  expect(await authenticate('Unlock')).toBe('success');
 });
 
 test.each<['android' | 'ios', number]>([
