@@ -81,8 +81,9 @@ async function storeAssets(assets: ImagePickerAsset[]): Promise<string[]> {
     await Promise.all(photoNames.map((photoName) => photoStore.deletePhoto(photoName)));
     throw error;
   } finally {
-    for (const asset of assets) {
-      deleteIfExists(new File(asset.uri));
+    // For a file of an unknown type, Android returns the content URI of the user's original.
+    for (const { uri } of assets) {
+      if (uri.startsWith('file:')) deleteIfExists(new File(uri));
     }
   }
 }

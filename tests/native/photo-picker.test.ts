@@ -71,6 +71,17 @@ describe('library', () => {
     expect(picker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   });
 
+  test("does not delete the user's original when the picker returns no copy", async () => {
+    const uri = 'content://documents/original';
+    storedFiles.set(uri, ORIGINAL_BYTES);
+    const assets = [{ uri, width: 0, height: 0 }];
+    picker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+
+    await photoPicker.pickPhotos('library', 1);
+
+    expect(listStoredUris()).toContain(uri);
+  });
+
   test('keeps only the re-encoded JPEG, and deletes both cache copies', async () => {
     picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult(1));
     setImageSize(800, 600);
