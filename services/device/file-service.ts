@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -6,11 +7,12 @@ import type { FileService, InputFile, OutputFile } from '@/services/app-services
 import { deleteIfExists } from '@/services/device/file-system';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
+const IMPORT_DIRECTORY_NAME = 'DocumentPicker';
 
 // The last three are where Expo's libraries leave their copies.
 const TEMPORARY_DIRECTORY_NAMES = [
   EXPORT_DIRECTORY_NAME,
-  'DocumentPicker',
+  IMPORT_DIRECTORY_NAME,
   'ImageManipulator',
   'ImagePicker',
 ];
@@ -37,7 +39,18 @@ async function pickFile(): Promise<InputFile | null> {
     copyToCacheDirectory: Platform.OS === 'android',
   });
   const asset = result.assets?.[0];
-  return asset ? openInputFile(new File(asset.uri)) : null;
+  if (!asset) return null;
+
+  const file = new File(asset.uri);
+  if (Platform.OS === 'ios') await moveToImportDirectory(file);
+  return openInputFile(file);
+}
+
+/** iOS makes its copy outside the cache, where deleteTemporaryFiles would not find it. */
+async function moveToImportDirectory(file: File): Promise<void> {
+  const directory = new Directory(Paths.cache, IMPORT_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  await file.move(new File(directory, randomUUID()));
 }
 
 function openInputFile(file: File): InputFile {

@@ -5,6 +5,7 @@ import { fileService } from '@/services/device/file-service';
 
 import { Directory, listStoredUris, storedFiles } from './support/fake-file-system';
 
+jest.mock('expo-crypto', (): unknown => jest.requireActual('node:crypto'));
 jest.mock('expo-file-system', (): unknown => jest.requireActual('./support/fake-file-system'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
@@ -89,6 +90,15 @@ describe('deleteTemporaryFiles', () => {
     await fileService.deleteTemporaryFiles();
 
     expect(listStoredUris()).toEqual(['file:///cache/fonts/a']);
+  });
+
+  test('deletes a picked file that iOS copied outside the cache', async () => {
+    setPickedFile(Uint8Array.of(1));
+    await fileService.pickFile();
+
+    await fileService.deleteTemporaryFiles();
+
+    expect(listStoredUris()).toEqual([]);
   });
 
   test('continues after a failure, and then rejects', async () => {

@@ -5,7 +5,7 @@ export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 abstract class Entry {
-  readonly uri: string;
+  uri: string;
 
   constructor(...segments: (string | Entry)[]) {
     this.uri = segments.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
@@ -32,6 +32,13 @@ abstract class Entry {
 }
 
 export class Directory extends Entry {
+  /** Only files are stored, so an empty directory leaves no trace. */
+  create(options: { idempotent?: boolean } = {}): void {
+    if (this.exists && !options.idempotent) {
+      throw new Error(`Directory already exists: uri=${this.uri}`);
+    }
+  }
+
   list(): File[] {
     if (!this.exists) {
       throw new Error(`Directory does not exist: uri=${this.uri}`);
@@ -67,6 +74,14 @@ export class File extends Entry {
 
   bytes(): Promise<Uint8Array> {
     return Promise.resolve().then(() => this.bytesSync());
+  }
+
+  async move(destination: File): Promise<void> {
+    const bytes = await this.bytes();
+    destination.create();
+    destination.write(bytes);
+    this.delete();
+    this.uri = destination.uri;
   }
 
   open(): FileHandle {
