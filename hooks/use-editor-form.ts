@@ -20,6 +20,8 @@ export function useEditorForm<Input extends FieldValues, Output>(
   return useForm({
     ...options,
     mode: 'onTouched',
+    // A change of options.values leaves the fields that the user has edited.
+    resetOptions: options.values && { keepDirtyValues: true },
     resolver: createResolver(schema, createErrorMap(t)),
   });
 }

@@ -205,6 +205,28 @@ describe('history', () => {
     expect(screen.getByLabelText('Foot length')).toHaveDisplayValue('17');
   });
 
+  describe('a draft underneath a correction', () => {
+    beforeEach(async () => {
+      await openEditor('Buying shoes', /^Foot length,/);
+      await enterText('Foot length', '18');
+      await press(/^1 Oct 2026/);
+      await screen.findByText(/correcting the entry/);
+      await enterText('Foot length', '17');
+      await press('Save');
+      await screen.findByText('+2.3 cm since Oct 2025');
+    });
+
+    test('keeps its input', () => {
+      expect(screen.getByLabelText('Foot length')).toHaveDisplayValue('18');
+    });
+
+    test('is not discarded without the question', async () => {
+      await press('Back');
+
+      expect(await findButton('Keep editing')).toBeOnTheScreen();
+    });
+  });
+
   test('a foot length older than three months is marked on Home and in the scenario for a child', async () => {
     await setSizingGroup(context.db, SELF.profileId, 'child');
     await renderApp(context);
