@@ -1,5 +1,4 @@
 import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
 
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useServiceQuery, useSnapshotQuery } from '@/hooks/use-service-query';
@@ -35,9 +34,7 @@ export function useFetchProfileValues(profileId: string): () => Promise<ProfileV
 
 /** The values as they were when the calling editor opened. */
 export function useProfileValuesSnapshot(profileId: string): UseQueryResult<ProfileValues> {
-  // The previous editor stays mounted during its closing transition, and must not share its data.
-  const editorId = useId();
-  return useSnapshotQuery(['profileValuesSnapshot', profileId, editorId], ({ db }) =>
+  return useSnapshotQuery(['profileValuesSnapshot', profileId], ({ db }) =>
     getProfileValues(db, profileId),
   );
 }

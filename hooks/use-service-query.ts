@@ -5,6 +5,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { useServices } from '@/providers/services-provider';
 import type { Page } from '@/services/database/pages';
@@ -49,7 +50,13 @@ export function useServiceQuery<Data>(
 /** A read that happens once for each mount: the record that an editor starts from. */
 export function useSnapshotQuery<Data>(queryKey: QueryKey, read: Read<Data>): UseQueryResult<Data> {
   const services = useServices();
-  return useQuery({ queryKey, queryFn: () => read(services), staleTime: 'static' });
+  // The previous editor stays mounted during its closing transition, and must not share its data.
+  const mountId = useId();
+  return useQuery({
+    queryKey: [...queryKey, mountId],
+    queryFn: () => read(services),
+    staleTime: 'static',
+  });
 }
 
 /** readPage receives an undefined cursor for the first page. */
