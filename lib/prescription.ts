@@ -1,4 +1,4 @@
-import { OPTICAL_FIELDS, type OpticalKey } from '@/constants/fields';
+import { OPTICAL_FIELDS, type MeasurementKey, type OpticalKey } from '@/constants/fields';
 import { LENS_TYPES, type LensType } from '@/constants/records';
 import type { CalendarDate } from '@/lib/calendar-date';
 import { isOpticalKey } from '@/lib/fields';
@@ -42,6 +42,12 @@ export const DISTANCE_PARAMETER: LensParameter = {
   right: 'pupillaryDistanceRight',
   left: 'pupillaryDistanceLeft',
 };
+
+const DISTANCE_KEYS: MeasurementKey[] = [
+  'pupillaryDistance',
+  DISTANCE_PARAMETER.right,
+  DISTANCE_PARAMETER.left,
+];
 
 /** The axis field of each cylinder field, and the reverse. */
 export const PAIRED_KEYS: Partial<Record<OpticalKey, OpticalKey>> = {
@@ -90,6 +96,16 @@ export function hasSameValues(first: Prescription, second: Prescription): boolea
   return getPrescriptionKeys(first.lensType).every(
     (key) => findPrescriptionValue(first, key)?.value === findPrescriptionValue(second, key)?.value,
   );
+}
+
+/** True when next repeats every value of current, and adds at most a pupillary distance. */
+export function isRepeatOf(current: Prescription, next: Prescription): boolean {
+  const measurements = next.measurements.filter(
+    ({ fieldKey }) =>
+      !DISTANCE_KEYS.includes(fieldKey) ||
+      current.measurements.some((row) => row.fieldKey === fieldKey),
+  );
+  return hasSameValues(current, { ...next, measurements });
 }
 
 /** A value that the newest prescription leaves blank is history, though it is its field's latest. */

@@ -58,6 +58,25 @@ describe('savePrescription', () => {
     expect(await readHistory()).toEqual([EARLIER_ENTRY]);
   });
 
+  test('adds a missing pupillary distance to the current prescription', async () => {
+    const texts = { sphereRight: '-2', cylinderRight: '-0.5', axisRight: '90' };
+
+    await seedPrescription(context, { ...texts, pupillaryDistance: '62' }, LATER);
+
+    expect(await readHistory()).toEqual([{ ...EARLIER_ENTRY, pupillaryDistance: 62 }]);
+  });
+
+  test('makes a new prescription of an added power', async () => {
+    const texts = { sphereRight: '-2', cylinderRight: '-0.5', axisRight: '90' };
+
+    await seedPrescription(context, { ...texts, addRight: '+1' }, LATER);
+
+    expect(await readHistory()).toEqual([
+      { ...EARLIER_ENTRY, ...LATER, addRight: 1 },
+      EARLIER_ENTRY,
+    ]);
+  });
+
   test('replaces the prescription of the same day', async () => {
     await seedPrescription(context, { sphereLeft: '+1' }, EARLIER);
 

@@ -5,7 +5,7 @@ import {
   findCurrentPrescription,
   getPrescriptionKeys,
   groupPrescriptions,
-  hasSameValues,
+  isRepeatOf,
   type Prescription,
 } from '@/lib/prescription';
 import { measurementSchema } from '@/lib/schemas/measurement';
@@ -59,13 +59,16 @@ export async function listPrescriptions(
   return { items, nextCursor: lastItem?.measuredAt ?? null };
 }
 
-/** Adds a prescription, or replaces that day's. One that repeats the current one adds nothing. */
+/**
+ * Adds a prescription, or replaces that day's. One that repeats the current one keeps the current
+ * date, because a pupillary distance that is added later does not make a new prescription.
+ */
 export function savePrescription(
   db: Database,
   profileId: string,
   prescription: Prescription,
 ): Promise<void> {
-  const { lensType, measuredAt } = prescription;
+  const { lensType } = prescription;
   return db.transaction().execute(async (transaction) => {
     const latest = await getCurrentMeasurements(
       transaction,
@@ -74,12 +77,11 @@ export function savePrescription(
     );
     const current = findCurrentPrescription(latest, lensType);
     const isRepeat =
-      current && current.measuredAt <= measuredAt && hasSameValues(current, prescription);
+      current && current.measuredAt <= prescription.measuredAt && isRepeatOf(current, prescription);
+    const { measuredAt } = isRepeat ? current : prescription;
 
-    if (!isRepeat) {
-      await deletePrescription(transaction, { profileId, lensType, measuredAt });
-      await writePrescription(transaction, profileId, prescription);
-    }
+    await deletePrescription(transaction, { profileId, lensType, measuredAt });
+    await writePrescription(transaction, profileId, { ...prescription, measuredAt });
     await markPrescriptionsSensitive(transaction, profileId, prescription);
   });
 }
@@ -123,11 +125,15 @@ export function removePrescriptions(
 async function writePrescription(
   transaction: Database,
   profileId: string,
-  { measurements }: Prescription,
+  { measurements, measuredAt }: Prescription,
 ): Promise<void> {
   // An unchanged value is written too, since a field without a row reads as blank on this date.
   for (const input of measurements) {
-    await replaceMeasurement(transaction, profileId, measurementSchema.parse(input));
+    await replaceMeasurement(
+      transaction,
+      profileId,
+      measurementSchema.parse({ ...input, measuredAt }),
+    );
   }
 }
 

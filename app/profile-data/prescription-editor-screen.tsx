@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { PrescriptionCorrectionEditor } from '@/app/profile-data/prescription-correction-editor';
 import type { RouteProps } from '@/app/routes';
+import { FormSensitiveSwitch } from '@/components/form/form-sensitive-switch';
 import { EditorScreen } from '@/components/layout/editor-screen';
 import { ScreenLoader } from '@/components/layout/screen-loader';
 import { PrescriptionHistory } from '@/components/prescriptions/prescription-history';
 import { PrescriptionInputs } from '@/components/prescriptions/prescription-inputs';
 import { Notice } from '@/components/ui/notice';
 import {
+  useCorrectPrescription,
   usePrescriptionForm,
   useRemovePrescriptions,
   useSavePrescription,
 } from '@/hooks/use-prescriptions';
 import { useProfileValues } from '@/hooks/use-profile-entries';
 import { getNewEntryDate, getToday, type CalendarDate } from '@/lib/calendar-date';
-import { findCurrentPrescription, type Prescription } from '@/lib/prescription';
+import { findCurrentPrescription, hasSameValues, type Prescription } from '@/lib/prescription';
 import type { LensTarget } from '@/services/prescriptions';
 
 export function PrescriptionEditorScreen({
@@ -71,8 +73,15 @@ function PrescriptionEditor({
   const measuredAt = getNewEntryDate(current?.measuredAt, today);
   const form = usePrescriptionForm(lensType, current, measuredAt);
   const savePrescription = useSavePrescription(profileId);
+  const correctPrescription = useCorrectPrescription({ ...target, measuredAt });
   const removePrescriptions = useRemovePrescriptions(target);
   const hasEarlierDate = current !== undefined && current.measuredAt < today;
+
+  /** When the form opened on the current prescription's own date, a new date alone moves it. */
+  function saveOrMove(prescription: Prescription): Promise<void> {
+    const isMove = current?.measuredAt === measuredAt && hasSameValues(current, prescription);
+    return isMove ? correctPrescription(prescription) : savePrescription(prescription);
+  }
 
   return (
     <EditorScreen
@@ -80,7 +89,7 @@ function PrescriptionEditor({
       profileId={profileId}
       form={form}
       isSensitive={current?.sensitive}
-      onSave={savePrescription}
+      onSave={saveOrMove}
       deletion={
         current && {
           label: t('measurements.remove'),
@@ -96,6 +105,7 @@ function PrescriptionEditor({
         message={t(`profileData.prescription.${hasEarlierDate ? 'updateHint' : 'entryHint'}`)}
       />
       <PrescriptionInputs control={form.control} lensType={lensType} />
+      <FormSensitiveSwitch control={form.control} name="sensitive" />
       {current && <PrescriptionHistory {...target} onSelect={onCorrect} />}
     </EditorScreen>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FormCard } from '@/components/form/form-card';
 import { FormDateField } from '@/components/form/form-date-field';
-import { FormSensitiveSwitch } from '@/components/form/form-sensitive-switch';
 import { OpticalInput } from '@/components/prescriptions/optical-input';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -33,7 +32,6 @@ export function PrescriptionInputs({ control, lensType }: PrescriptionInputsProp
         <EyeInputs key={eye} control={control} lensType={lensType} eye={eye} />
       ))}
       {lensType === 'glasses' && <DistanceInputs control={control} />}
-      <FormSensitiveSwitch control={control} name="sensitive" />
     </>
   );
 }

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { getToday } from '@/lib/calendar-date';
+import { listPrescriptions } from '@/services/prescriptions';
+import { SELF } from '@/tests/support/builders';
 import { silenceErrorLog } from '@/tests/support/error-log';
 import { seedPrescription } from '@/tests/support/prescription-fixtures';
 import { openNewPrescription } from '@/tests/support/record-actions';
@@ -102,6 +105,20 @@ test('a correction changes a prescription and keeps its date', async () => {
 
   expect(await screen.findByRole('button', { name: /^16 Mar 2026.*SPH −2.50/ })).toBeOnTheScreen();
   expect(screen.getByLabelText('Sphere, right')).toHaveDisplayValue('−2.50');
+});
+
+test('a new date alone moves the prescription that was entered today', async () => {
+  const context = await createTestContext();
+  await seedPrescription(context, STORED_TEXTS, { measuredAt: getToday() });
+  await renderScenario(context, 'Getting glasses');
+  await press('Edit Glasses prescription');
+
+  await press(/^Prescribed on: /);
+  await enterText('Prescribed on', '2026-03-16');
+  await saveEditor();
+
+  const { items } = await listPrescriptions(context.db, { ...SELF, lensType: 'glasses' });
+  expect(items.map(({ measuredAt }) => measuredAt)).toEqual(['2026-03-16']);
 });
 
 test('removing the prescription brings back its Add prompt', async () => {
