@@ -27,11 +27,7 @@ export function ImportPreview({ backup, storedCounts }: ImportPreviewProps): Rea
       {hasUserData(storedCounts) ? (
         <Notice icon="swap-horizontal" tone="red" message={t('backup.import.replaces')} />
       ) : (
-        <Notice
-          icon="shield-check-outline"
-          tone="green"
-          message={t('backup.import.nothingToLose')}
-        />
+        <Notice icon="shield-check-outline" tone="green" message={t('backup.import.noRecords')} />
       )}
       {backup.missingPhotoCount > 0 && (
         <Notice

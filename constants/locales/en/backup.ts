@@ -79,7 +79,8 @@ export const backup = {
     comparison: '{{name}}: {{fileCount}} in the file, {{storedCount}} on this phone',
     replaces:
       'Everything on this phone will be replaced by this file, photos included. Your app lock and your plan stay as they are.',
-    nothingToLose: 'Your notebook is empty, so nothing is lost.',
+    noRecords:
+      'There are no records on this phone yet. Only your profile and settings are replaced.',
     missingPhotos_one:
       '{{count}} photo isn’t in this file, or is damaged. Its record comes back without it.',
     missingPhotos_other:

@@ -77,7 +77,7 @@ export const backup: typeof en.backup = {
     onPhone: '手機',
     comparison: '{{name}}：檔案中有 {{fileCount}} 項，手機上有 {{storedCount}} 項',
     replaces: '這個檔案會取代手機上的所有內容，包括照片。App 鎖定和你的方案不受影響。',
-    nothingToLose: '筆記本目前是空的，不會遺失任何資料。',
+    noRecords: '這支手機上還沒有任何紀錄，只會取代你的成員資料和設定。',
     missingPhotos_one: '有 {{count}} 張照片不在檔案中或已損毀，相關紀錄仍會還原，但不含這些照片。',
     missingPhotos_other:
       '有 {{count}} 張照片不在檔案中或已損毀，相關紀錄仍會還原，但不含這些照片。',
