@@ -20,7 +20,7 @@ import {
   formatDocumentNumber,
   formatExpiry,
   formatExpiryDate,
-} from '@/lib/format/details';
+} from '@/lib/format/documents';
 import { joinCaption } from '@/lib/format/text';
 import type { DocumentRecord } from '@/lib/schemas/document';
 import { useFormat } from '@/providers/format-provider';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Pill } from '@/components/ui/pill';
 import { getExpiry } from '@/lib/document-expiry';
-import { formatExpiry } from '@/lib/format/details';
+import { formatExpiry } from '@/lib/format/documents';
 import type { DocumentFields } from '@/lib/schemas/document';
 import { useFormat } from '@/providers/format-provider';
 

@@ -1,6 +1,6 @@
 import { getExpiry } from '@/lib/document-expiry';
 import type { EntryAccessory, EntrySummary } from '@/lib/entry-summary';
-import { formatExpiry } from '@/lib/format/details';
+import { formatExpiry } from '@/lib/format/documents';
 import type { FormatContext } from '@/lib/format/format-context';
 import { joinList } from '@/lib/format/text';
 

@@ -8,7 +8,7 @@ import type { LensType } from '@/constants/records';
 import type { EntrySummary } from '@/lib/entry-summary';
 import { formatBrandRecord } from '@/lib/format/brand-records';
 import { formatDate } from '@/lib/format/dates';
-import { formatDocument, formatDocumentNumber } from '@/lib/format/details';
+import { formatDocument, formatDocumentNumber } from '@/lib/format/documents';
 import type { FormatContext } from '@/lib/format/format-context';
 import { getValueLabel } from '@/lib/format/labels';
 import { formatMeasurement } from '@/lib/format/measurements';

@@ -1,11 +1,7 @@
 import { getPreferenceFieldKey } from '@/lib/fields';
 import { formatDate } from '@/lib/format/dates';
-import {
-  formatDetail,
-  formatDocumentNumber,
-  formatMaskedDetail,
-  getDetailLabel,
-} from '@/lib/format/details';
+import { formatDetail, formatMaskedDetail, getDetailLabel } from '@/lib/format/details';
+import { formatDocumentNumber } from '@/lib/format/documents';
 import type { FormatContext } from '@/lib/format/format-context';
 import { getFieldLabel } from '@/lib/format/labels';
 import { joinCaption } from '@/lib/format/text';
