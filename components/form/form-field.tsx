@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 
 type FormFieldProps = PropsWithChildren<{ label?: string; hint?: string; errorMessage?: string }>;
 
@@ -17,7 +18,7 @@ export function FormField({ label, hint, errorMessage, children }: FormFieldProp
       ) : (
         // React Native maps aria-live on a View, but not on a Text.
         <AppText variant="caption" color="red" accessibilityLiveRegion="polite">
-          {errorMessage}
+          {insertNoBreakSpaces(errorMessage)}
         </AppText>
       )}
     </View>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { useCardStyle } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Touchable } from '@/components/ui/touchable';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 import { joinList } from '@/lib/format/text';
 import { getScenarioTitle, type Scenario } from '@/lib/scenarios';
 import { useFormat } from '@/providers/format-provider';
@@ -38,7 +39,7 @@ export function ScenarioTile({ scenario, summary }: ScenarioTileProps): ReactNod
           color={summary === null ? 'accent' : undefined}
           numberOfLines={2}
         >
-          {caption}
+          {insertNoBreakSpaces(caption)}
         </AppText>
       </View>
     </Touchable>

@@ -9,6 +9,7 @@ import { formatDate } from '@/lib/format/dates';
 import type { FormatContext } from '@/lib/format/format-context';
 import { getValueLabel } from '@/lib/format/labels';
 import { formatLength, getDisplayUnit } from '@/lib/format/lengths';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 import { formatMeasurement } from '@/lib/format/measurements';
 import { formatSizeScale } from '@/lib/format/sizes';
 import { joinCaption, joinList } from '@/lib/format/text';
@@ -41,7 +42,9 @@ export function MeasurementRow({ profile, measurement }: MeasurementRowProps): R
       caption={
         reminder ? (
           <AppText variant="captionLabel" color="amber">
-            {joinCaption([reminder, formatDate(measurement.measuredAt, format, 'month')])}
+            {insertNoBreakSpaces(
+              joinCaption([reminder, formatDate(measurement.measuredAt, format, 'month')]),
+            )}
           </AppText>
         ) : (
           caption

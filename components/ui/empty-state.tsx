@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { Appearance, IconName } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 
 type EmptyStateProps = Appearance & {
   title?: string;
@@ -25,7 +26,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
         </AppText>
       )}
       <AppText color="secondaryText" style={styles.text}>
-        {message}
+        {insertNoBreakSpaces(message)}
       </AppText>
       {action && (
         <View style={styles.action}>

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { InsetPanel } from '@/components/ui/inset-panel';
 import type { Appearance } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 
 /** children holds an optional action under the message. */
 type NoticeProps = PropsWithChildren<Appearance & { message: string }>;
@@ -16,7 +17,7 @@ export function Notice({ icon, tone, message, children }: NoticeProps): ReactNod
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
         <AppText variant="caption" color={tone} accessibilityLiveRegion="polite">
-          {message}
+          {insertNoBreakSpaces(message)}
         </AppText>
         {Boolean(children) && <View style={styles.action}>{children}</View>}
       </View>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { Appearance } from '@/constants/appearance';
 import { SIZES, SPACING } from '@/constants/theme';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 import type { ForegroundColor } from '@/lib/theme-color';
 
 export type RowLayoutProps = {
@@ -15,6 +16,8 @@ export type RowLayoutProps = {
   /** Truncates the title and the caption, for text that the user wrote. */
   numberOfLines?: number;
   trailing?: ReactNode;
+  /** Puts trailing under the caption, where a wide element leaves room for the title. */
+  isStacked?: boolean;
 };
 
 /** The content of every list row: icon tile, title, caption and a trailing element. */
@@ -25,6 +28,7 @@ export function RowLayout({
   titleColor,
   numberOfLines,
   trailing,
+  isStacked,
 }: RowLayoutProps): ReactNode {
   return (
     <View style={styles.row}>
@@ -39,11 +43,12 @@ export function RowLayout({
         </AppText>
         {Boolean(caption) && (
           <AppText variant="caption" numberOfLines={numberOfLines}>
-            {caption}
+            {typeof caption === 'string' ? insertNoBreakSpaces(caption) : caption}
           </AppText>
         )}
+        {trailing && isStacked && <View style={styles.stacked}>{trailing}</View>}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -57,5 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  stacked: { alignItems: 'flex-start', marginTop: SPACING.xs },
   trailing: { maxWidth: '55%', alignItems: 'flex-end' },
 });

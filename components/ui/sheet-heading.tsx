@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 
 type SheetHeadingProps = { title: string; message?: string };
 
@@ -12,7 +13,9 @@ export function SheetHeading({ title, message }: SheetHeadingProps): ReactNode {
       <AppText role="heading" variant="value">
         {title}
       </AppText>
-      {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+      {message !== undefined && (
+        <AppText color="secondaryText">{insertNoBreakSpaces(message)}</AppText>
+      )}
     </View>
   );
 }
