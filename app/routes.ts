@@ -11,6 +11,7 @@ import type {
 } from '@/constants/records';
 import type { SizeCategory } from '@/constants/sizes';
 import type { CounterItem } from '@/lib/counter-item';
+import type { PhotoSource } from '@/services/app-services';
 import type { PremiumFeature } from '@/services/errors';
 import type { RecordTarget } from '@/services/service-context';
 
@@ -28,6 +29,8 @@ type PhotoRecordParams = RecordTarget & {
   sourceRecordId?: string;
   /** Restores the draft that was stored before Android killed the app. */
   shouldRestoreDraft?: boolean;
+  /** Opens the camera or the library as soon as the editor is shown. */
+  photoSource?: PhotoSource;
 };
 
 /** An editor names its profile, so that it saves there whichever profile is active. */
@@ -68,7 +71,7 @@ export type StackParamList = {
   WidgetSettings: undefined;
   Privacy: undefined;
   Export: undefined;
-  Import: undefined;
+  Import: { shouldChooseFile: boolean } | undefined;
   DeleteAll: undefined;
 };
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,10 @@ export type PhotoSession = {
   requirePhotosReady: () => boolean;
 };
 
-type EditorParams = EditorDraft['params'] & { shouldRestoreDraft?: boolean };
+type EditorParams = EditorDraft['params'] & {
+  shouldRestoreDraft?: boolean;
+  photoSource?: PhotoSource;
+};
 
 /**
  * Owns the photos that are picked while a record editor is open: adds them to the form, restores
@@ -29,7 +32,7 @@ type EditorParams = EditorDraft['params'] & { shouldRestoreDraft?: boolean };
 export function usePhotoSession<Input extends { photoNames?: string[] }, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   routeName: EditorDraft['routeName'],
-  { shouldRestoreDraft = false, ...params }: EditorParams,
+  { shouldRestoreDraft = false, photoSource, ...params }: EditorParams,
 ): PhotoSession {
   const { t } = useTranslation();
   const services = useServices();
@@ -64,6 +67,11 @@ export function usePhotoSession<Input extends { photoNames?: string[] }, Output>
     trackPhotos(result.photoNames);
     mergeValues({ photoNames: [...getPhotoNames(), ...result.photoNames] });
   }, t('photos.pickFailed'));
+
+  const addInitialPhotos = useEffectEvent(addPhotos);
+  useEffect(() => {
+    if (photoSource) addInitialPhotos(photoSource);
+  }, [photoSource]);
 
   function requirePhotosReady(): boolean {
     if (isPicking) showToast({ kind: 'info', text: t('photos.stillAdding') });

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { RouteProps } from '@/app/routes';
 import { ImportFailure } from '@/components/backup/import-failure';
 import { ImportFooter } from '@/components/backup/import-footer';
 import { ImportIntro } from '@/components/backup/import-intro';
@@ -13,11 +14,17 @@ import { TextButton } from '@/components/ui/text-button';
 import { useBackupImport } from '@/hooks/use-backup-import';
 import { useDataCounts } from '@/hooks/use-data-counts';
 
-export function ImportScreen(): ReactNode {
+export function ImportScreen({ route }: RouteProps<'Import'>): ReactNode {
   const { t } = useTranslation();
   const countsQuery = useDataCounts();
   const backupImport = useBackupImport();
   const { state, progress, chooseFile } = backupImport;
+  const shouldChooseFile = route.params?.shouldChooseFile;
+
+  const chooseInitialFile = useEffectEvent(chooseFile);
+  useEffect(() => {
+    if (shouldChooseFile) chooseInitialFile();
+  }, [shouldChooseFile]);
 
   return (
     <Screen

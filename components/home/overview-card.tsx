@@ -93,7 +93,7 @@ function ImportButton(): ReactNode {
     <View style={styles.importButton}>
       <TextButton
         label={t('quickStart.importBackup')}
-        onPress={() => navigation.navigate('Import')}
+        onPress={() => navigation.navigate('Import', { shouldChooseFile: true })}
       />
     </View>
   );

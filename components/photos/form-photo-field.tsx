@@ -8,11 +8,9 @@ import { FormField } from '@/components/form/form-field';
 import { PermissionNotice } from '@/components/photos/permission-notice';
 import { AddPhotoTile, PhotoTile, PhotoTileGrid } from '@/components/photos/photo-tiles';
 import { MAX_PHOTOS_PER_RECORD } from '@/constants/limits';
-import { useAction } from '@/hooks/use-action';
+import { usePhotoSourceSheet } from '@/hooks/use-photo-source-sheet';
 import { photoNamesSchema } from '@/lib/schemas/primitives';
 import { useEditorPhotoSession } from '@/providers/photo-session-provider';
-import { useSheets } from '@/providers/sheet-provider';
-import type { PhotoSource } from '@/services/app-services';
 
 /** Needs a PhotoSessionProvider above it. Removing a photo changes only the form. */
 export function FormPhotoField<Values extends FieldValues, Output>({
@@ -21,31 +19,11 @@ export function FormPhotoField<Values extends FieldValues, Output>({
 }: ControlledFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { chooseOption } = useSheets();
   const { isPicking, isCameraDenied, addPhotos } = useEditorPhotoSession();
+  const chooseSource = usePhotoSourceSheet(addPhotos);
   const { field } = useController({ control, name });
   const photoNames = photoNamesSchema.parse(field.value);
   const isFull = photoNames.length === MAX_PHOTOS_PER_RECORD;
-
-  const chooseSource = useAction(async () => {
-    const source = await chooseOption<PhotoSource>({
-      title: t('photos.add'),
-      message: t('photos.sourceMessage'),
-      options: [
-        {
-          value: 'camera',
-          label: t('photos.takePhoto'),
-          appearance: { icon: 'camera', tone: 'orange' },
-        },
-        {
-          value: 'library',
-          label: t('photos.chooseFromLibrary'),
-          appearance: { icon: 'image-multiple', tone: 'blue' },
-        },
-      ],
-    });
-    if (source !== null) addPhotos(source);
-  });
 
   return (
     <FormField

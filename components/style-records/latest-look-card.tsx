@@ -13,8 +13,10 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { TextButton } from '@/components/ui/text-button';
 import { RECORD_TYPE_APPEARANCES } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
+import { usePhotoSourceSheet } from '@/hooks/use-photo-source-sheet';
 import { formatDate } from '@/lib/format/dates';
 import { formatElapsedTime } from '@/lib/format/elapsed-time';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 import { joinCaption } from '@/lib/format/text';
 import type { StyleRecord } from '@/lib/schemas/style-record';
 import { useFormat } from '@/providers/format-provider';
@@ -25,6 +27,9 @@ export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
   const { id, profileId, photoNames, nextTimeChange, note } = record;
   const openEditor = (): void =>
     navigation.navigate('StyleRecordEditor', { profileId, recordId: id });
+  const choosePhotoSource = usePhotoSourceSheet((photoSource) =>
+    navigation.navigate('StyleRecordEditor', { profileId, recordId: id, photoSource }),
+  );
 
   return (
     <Card style={styles.card}>
@@ -51,7 +56,7 @@ export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
           <TextButton
             icon="camera-plus-outline"
             label={t('styling.photoPrompt')}
-            onPress={openEditor}
+            onPress={choosePhotoSource}
           />
         )}
       </View>
@@ -64,6 +69,7 @@ function LookHeading({ record, onEdit }: { record: StyleRecord; onEdit: () => vo
   const { t } = format;
   const { category, date } = record;
   const title = t(`common.recordTypes.${category}`);
+  const caption = joinCaption([formatDate(date, format), formatElapsedTime(date, format)]);
 
   return (
     <View style={styles.heading}>
@@ -75,9 +81,7 @@ function LookHeading({ record, onEdit }: { record: StyleRecord; onEdit: () => vo
           </AppText>
           <StarRating satisfaction={record.satisfaction} size={18} />
         </View>
-        <AppText variant="caption">
-          {joinCaption([formatDate(date, format), formatElapsedTime(date, format)])}
-        </AppText>
+        <AppText variant="caption">{insertNoBreakSpaces(caption)}</AppText>
       </View>
       <IconButton
         icon="pencil-outline"

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
 
+import { readFixture } from '@/tests/support/backup-helpers';
 import {
   enterText,
   findButton,
@@ -72,6 +73,14 @@ describe('the quick start', () => {
     await press('New phone? Import a backup');
 
     expect(await screen.findByRole('heading', { name: 'Import a backup' })).toBeOnTheScreen();
+  });
+
+  test('the import offer opens the file picker without another tap', async () => {
+    context.files.pickedContent = readFixture('txt');
+
+    await press('New phone? Import a backup');
+
+    expect(await screen.findByText('Checked and ready to import')).toBeOnTheScreen();
   });
 
   test('gives way to the main sizes when it is dismissed', async () => {
