@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FormTextField } from '@/components/form/form-text-field';
+import { FormField } from '@/components/form/form-field';
 import { SizeSuggestions } from '@/components/measurements/size-suggestions';
+import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { RowLayout } from '@/components/ui/row-layout';
-import { TextButton } from '@/components/ui/text-button';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { TextField } from '@/components/ui/text-field';
+import { Touchable } from '@/components/ui/touchable';
 import { RECORD_TYPE_APPEARANCES } from '@/constants/appearance';
-import { SPACING } from '@/constants/theme';
+import type { SizeKey } from '@/constants/fields';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { getSizeKeys } from '@/lib/fields';
 import { getSystemLabel } from '@/lib/format/labels';
 import type {
@@ -25,60 +30,93 @@ type QuickSizeCardProps = {
   category: QuickStartCategory;
 };
 
+/** The input is beside the heading, so that all three cards fit on a phone without scrolling. */
 export function QuickSizeCard({ control, category }: QuickSizeCardProps): ReactNode {
   const { t } = useTranslation();
-  const { chooseOption } = useSheets();
+  const isStacked = useCompactLayout();
   const sizingGroup = useWatch({ control, name: 'sizingGroup' }) ?? null;
   const { field: keyField } = useController({ control, name: `sizes.${category}.fieldKey` });
-  const label = t(`sizes.categories.${category}`);
-
-  const chooseSystem = useAction(async () => {
-    const sizeKey = await chooseOption({
-      title: t('sizes.system'),
-      options: getSizeKeys(category).map((key) => ({ value: key, label: getSystemLabel(key, t) })),
-      selectedValue: keyField.value,
-    });
-    if (sizeKey) keyField.onChange(sizeKey);
-  });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name: `sizes.${category}.value` });
+  const text = value ?? '';
 
   return (
     <Card style={styles.card}>
-      <RowLayout
-        appearance={RECORD_TYPE_APPEARANCES[category]}
-        title={label}
-        trailing={
-          <TextButton
-            icon="swap-horizontal"
-            label={getSystemLabel(keyField.value, t)}
-            accessibilityLabel={t('quickStart.changeSystem', {
-              category: label,
-              system: getSystemLabel(keyField.value, t),
-            })}
-            onPress={chooseSystem}
+      <FormField errorMessage={error?.message}>
+        <View style={[styles.controls, !isStacked && styles.row]}>
+          <SystemButton category={category} sizeKey={keyField.value} onSelect={keyField.onChange} />
+          <TextField
+            ref={ref}
+            accessibilityLabel={t(`sizes.categories.${category}`)}
+            isInvalid={error !== undefined}
+            value={text}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            placeholder={t('quickStart.optional')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            style={!isStacked && styles.input}
           />
-        }
-      />
-      <FormTextField
-        control={control}
-        name={`sizes.${category}.value`}
-        label={label}
-        isLabelHidden
-        placeholder={t('quickStart.optional')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        renderSuggestions={(text, setText) => (
-          <SizeSuggestions
-            sizeKey={keyField.value}
-            sizingGroup={sizingGroup}
-            text={text}
-            onSelect={setText}
-          />
-        )}
-      />
+        </View>
+        <SizeSuggestions
+          sizeKey={keyField.value}
+          sizingGroup={sizingGroup}
+          text={text}
+          onSelect={onChange}
+        />
+      </FormField>
     </Card>
   );
 }
 
+type SystemButtonProps = {
+  category: QuickStartCategory;
+  sizeKey: SizeKey;
+  onSelect: (sizeKey: SizeKey) => void;
+};
+
+function SystemButton({ category, sizeKey, onSelect }: SystemButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { chooseOption } = useSheets();
+  const categoryLabel = t(`sizes.categories.${category}`);
+  const systemLabel = getSystemLabel(sizeKey, t);
+
+  const chooseSystem = useAction(async () => {
+    const selectedKey = await chooseOption({
+      title: t('sizes.system'),
+      options: getSizeKeys(category).map((key) => ({ value: key, label: getSystemLabel(key, t) })),
+      selectedValue: sizeKey,
+    });
+    if (selectedKey) onSelect(selectedKey);
+  });
+
+  return (
+    <Touchable
+      aria-label={t('quickStart.changeSystem', { category: categoryLabel, system: systemLabel })}
+      onPress={chooseSystem}
+      style={[styles.row, styles.systemButton]}
+    >
+      <IconTile {...RECORD_TYPE_APPEARANCES[category]} />
+      <View style={styles.labels}>
+        <AppText variant="label">{categoryLabel}</AppText>
+        <View style={styles.row}>
+          <AppText variant="captionLabel" color="accent">
+            {systemLabel}
+          </AppText>
+          <Icon name="chevron-down" color="accent" size={18} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md, gap: 0 },
+  card: { paddingVertical: SPACING.md },
+  controls: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  systemButton: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.touchTarget, gap: SPACING.md },
+  labels: { flexShrink: 1 },
+  input: { width: 124 },
 });
