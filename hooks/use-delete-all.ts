@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { useAction } from '@/hooks/use-action';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
@@ -40,7 +40,7 @@ export function useDeleteAll(): DeleteAll {
     } else {
       setIncompleteSteps(steps);
       navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'DeleteAll', key }] });
-      showToast({ kind: 'error', text: t('settings.deleteAll.incompleteTitle') });
+      AccessibilityInfo.announceForAccessibility(t('settings.deleteAll.incompleteTitle'));
     }
   }
 

@@ -27,7 +27,7 @@ export function DeleteAllScreen(): ReactNode {
           <Button
             variant="destructive"
             icon="trash-can-outline"
-            label={t(isIncomplete ? 'settings.deleteAll.tryAgain' : 'settings.deleteAll.action')}
+            label={t(isIncomplete ? 'common.retry' : 'settings.deleteAll.action')}
             isDisabled={!matchesConfirmWord(text, confirmWord)}
             isBusy={isDeleting}
             onPress={confirmDeletion}

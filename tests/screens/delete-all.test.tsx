@@ -93,16 +93,27 @@ describe('delete all', () => {
     expect(await screen.findByText('Your sizes, records and details')).toBeOnTheScreen();
   });
 
+  test('a failed step is reported once', async () => {
+    silenceErrorLog();
+    await openSettings(context, /^Delete all data/);
+
+    failStatements(context, /delete from "brandRecords"/);
+    await confirmDeletion();
+    await findButton('Retry');
+
+    expect(screen.getAllByText('Some things couldn’t be deleted')).toHaveLength(1);
+  });
+
   test('a failed step can be repeated', async () => {
     silenceErrorLog();
     await openSettings(context, /^Delete all data/);
 
     const restoreStatements = failStatements(context, /delete from "brandRecords"/);
     await confirmDeletion();
-    await findButton('Try again');
+    await findButton('Retry');
 
     restoreStatements();
-    await press('Try again');
+    await press('Retry');
 
     expect(await screen.findByText('Everything was deleted')).toBeOnTheScreen();
     expect(await countRecords(context.db, 'brandRecords')).toBe(0);

@@ -86,7 +86,6 @@ export const settings = {
     done: 'Everything was deleted',
     incompleteTitle: 'Some things couldn’t be deleted',
     incomplete: 'These are still on this phone. Everything else is gone.',
-    tryAgain: 'Try again',
     remaining: {
       database: 'Your sizes, records and details',
       vacuum: 'Traces of deleted entries in the notebook’s file',

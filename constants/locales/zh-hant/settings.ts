@@ -86,7 +86,6 @@ export const settings: typeof en.settings = {
     done: '已刪除所有資料',
     incompleteTitle: '有些項目無法刪除',
     incomplete: '以下項目還在手機上，其餘都已刪除。',
-    tryAgain: '再試一次',
     remaining: {
       database: '你的尺寸、紀錄和個人資料',
       vacuum: '筆記本檔案中已刪除項目的殘留資料',
