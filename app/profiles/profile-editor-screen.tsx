@@ -71,7 +71,11 @@ function ProfileEditor({ title, profile, counts }: ProfileEditorProps): ReactNod
           : undefined
       }
     >
-      <ProfileFormFields form={form} allowedKinds={getAllowedKinds(profile?.kind)} />
+      <ProfileFormFields
+        form={form}
+        allowedKinds={getAllowedKinds(profile?.kind)}
+        isNew={!profile}
+      />
     </EditorScreen>
   );
 }

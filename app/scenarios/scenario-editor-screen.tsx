@@ -1,16 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { RouteProps } from '@/app/routes';
 import { FormCard } from '@/components/form/form-card';
+import { FormErrorNotice } from '@/components/form/form-error-notice';
 import { FormFieldChecklist } from '@/components/form/form-field-checklist';
 import { FormTextField } from '@/components/form/form-text-field';
 import { EditorScreen } from '@/components/layout/editor-screen';
 import { RecordTypeField } from '@/components/scenario-manager/record-type-field';
-import type { ScenarioFormControl } from '@/components/scenario-manager/scenario-form-control';
 import { ScenarioIconField } from '@/components/scenario-manager/scenario-icon-field';
-import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { useDeleteCustomScenario, useSaveCustomScenario } from '@/hooks/use-custom-scenarios';
 import { useEditorForm } from '@/hooks/use-editor-form';
@@ -57,10 +55,15 @@ export function ScenarioEditorScreen({ route }: RouteProps<'ScenarioEditor'>): R
           name="title"
           label={t('scenarioManager.editor.title')}
           placeholder={t('scenarioManager.editor.titlePlaceholder')}
+          autoFocus={!scenario}
         />
         <ScenarioIconField control={form.control} />
       </FormCard>
-      <EmptySelectionNotice control={form.control} />
+      <FormErrorNotice
+        control={form.control}
+        name="fieldKeys"
+        message={t('scenarioManager.editor.selectionRequired')}
+      />
       <Section title={t('scenarioManager.editor.fields')}>
         <FormFieldChecklist control={form.control} name="fieldKeys" />
       </Section>
@@ -68,19 +71,5 @@ export function ScenarioEditorScreen({ route }: RouteProps<'ScenarioEditor'>): R
         <RecordTypeField control={form.control} />
       </Section>
     </EditorScreen>
-  );
-}
-
-/** The checklist's own error is at its end, a screen further down. */
-function EmptySelectionNotice({ control }: { control: ScenarioFormControl }): ReactNode {
-  const { t } = useTranslation();
-  const { errors } = useFormState({ control, name: 'fieldKeys' });
-  if (!errors.fieldKeys) return null;
-  return (
-    <Notice
-      icon="alert-circle-outline"
-      tone="red"
-      message={t('scenarioManager.editor.selectionRequired')}
-    />
   );
 }

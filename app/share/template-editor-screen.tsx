@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RouteProps } from '@/app/routes';
 import { FormCard } from '@/components/form/form-card';
+import { FormErrorNotice } from '@/components/form/form-error-notice';
 import { FormFieldChecklist } from '@/components/form/form-field-checklist';
 import { FormTextField } from '@/components/form/form-text-field';
 import { EditorScreen, type Deletion } from '@/components/layout/editor-screen';
@@ -57,8 +58,10 @@ function TemplateEditor({ title, template }: TemplateEditorProps): ReactNode {
           name="name"
           label={t('share.editor.name')}
           placeholder={t('share.editor.namePlaceholder')}
+          autoFocus={!template}
         />
       </FormCard>
+      <FormErrorNotice control={form.control} name="fieldKeys" />
       <Section title={t('share.editor.fields')}>
         <FormFieldChecklist control={form.control} name="fieldKeys" />
       </Section>

@@ -12,12 +12,15 @@ import { listFieldChoices, type FieldChoice } from '@/lib/field-choices';
 import { joinList } from '@/lib/format/text';
 import { fieldKeysSchema } from '@/lib/schemas/scenario';
 
-/** Picks catalogue fields, one category at a time. The form field holds an array of field keys. */
+/**
+ * Picks catalogue fields, one category at a time. The form field holds an array of field keys.
+ * A FormErrorNotice above the checklist shows its error.
+ */
 export function FormFieldChecklist<Values extends FieldValues, Output>(
   props: ControlledFieldProps<Values, Output>,
 ): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController(props);
+  const { field } = useController(props);
   const [expandedCategory, setExpandedCategory] = useState<FieldCategory | null>(null);
   const selectedKeys: FieldKey[] = fieldKeysSchema.parse(field.value);
 
@@ -30,7 +33,7 @@ export function FormFieldChecklist<Values extends FieldValues, Output>(
   }
 
   return (
-    <FormField errorMessage={fieldState.error?.message}>
+    <FormField>
       {FIELD_CATEGORIES.map((category) => {
         const choices = listFieldChoices(category, t);
         const selectedLabels = choices.filter(isSelected).map(({ label }) => label);

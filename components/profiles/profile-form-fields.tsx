@@ -15,9 +15,14 @@ import type { ProfileFields, ProfileInput } from '@/lib/schemas/profile';
 type ProfileFormFieldsProps = {
   form: UseFormReturn<ProfileInput, unknown, ProfileFields>;
   allowedKinds: ProfileKind[];
+  isNew: boolean;
 };
 
-export function ProfileFormFields({ form, allowedKinds }: ProfileFormFieldsProps): ReactNode {
+export function ProfileFormFields({
+  form,
+  allowedKinds,
+  isNew,
+}: ProfileFormFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
@@ -38,6 +43,7 @@ export function ProfileFormFields({ form, allowedKinds }: ProfileFormFieldsProps
         name="displayName"
         label={t('profiles.name')}
         hint={kind === 'self' ? t('profiles.selfNameHint') : undefined}
+        autoFocus={isNew}
         autoCapitalize="words"
         autoCorrect={false}
       />

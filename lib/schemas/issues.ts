@@ -43,7 +43,7 @@ const violationSchema = z.object({
 function getViolation(issue: z.core.$ZodRawIssue): RuleViolation {
   if (issue.code === 'custom') return violationSchema.parse(issue.params);
   if (issue.input === undefined || issue.input === null || issue.input === '') {
-    return { key: 'required' };
+    return { key: issue.code === 'invalid_value' ? 'choiceRequired' : 'required' };
   }
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return { key: 'textTooLong', values: { max: Number(issue.maximum) } };

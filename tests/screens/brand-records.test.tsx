@@ -47,7 +47,8 @@ describe('a new record', () => {
   test('marks brand, size and fit when they are missing', async () => {
     await press('Save');
 
-    expect(await screen.findAllByText('This is needed.')).toHaveLength(3);
+    expect(await screen.findAllByText('Fill in this field.')).toHaveLength(2);
+    expect(screen.getByText('Choose an option.')).toBeOnTheScreen();
   });
 
   test('names the limit of a brand that is too long', async () => {

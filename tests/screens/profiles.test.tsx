@@ -63,12 +63,18 @@ describe('adding', () => {
     expect(await findSwitcher('Alex')).toBeOnTheScreen();
   });
 
+  test('the name field has the focus', async () => {
+    await openNewProfileEditor();
+
+    expect(await screen.findByLabelText('Name')).toHaveProp('autoFocus', true);
+  });
+
   test('a name is required', async () => {
     await openNewProfileEditor();
 
     await press('Save');
 
-    expect(await screen.findByText('This is needed.')).toBeOnTheScreen();
+    expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
   });
 
   test('choosing Child preselects the children’s sizing group', async () => {

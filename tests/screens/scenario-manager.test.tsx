@@ -127,6 +127,12 @@ describe('a new scenario', () => {
     });
   });
 
+  test('starts with the title focused', async () => {
+    await openNewScenarioEditor();
+
+    expect(await screen.findByLabelText('Title')).toHaveProp('autoFocus', true);
+  });
+
   test('asks for a field or a record type until one is chosen', async () => {
     await openNewScenarioEditor();
     await enterText('Title', 'Marathon');

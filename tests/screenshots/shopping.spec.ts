@@ -25,7 +25,7 @@ test('brand screen and editor', async ({ page }) => {
   await captureScreen(page, 'brand-editor-new');
 
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('This is needed.')).toBeVisible();
+  await expect(page.getByText('Fill in this field.')).toBeVisible();
   await captureScreen(page, 'brand-editor-invalid');
 
   await page.getByRole('button', { name: 'Back' }).click();

@@ -1,5 +1,6 @@
 export const validation = {
-  required: 'This is needed.',
+  required: 'Fill in this field.',
+  choiceRequired: 'Choose an option.',
   invalid: 'This isn’t a value that Fitfolio can use here.',
   textTooLong: 'Keep this to {{max}} characters or fewer.',
   tooManyItems: 'There can be at most {{max}} of these.',

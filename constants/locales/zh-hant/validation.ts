@@ -1,7 +1,8 @@
 import type * as en from '@/constants/locales/en/validation';
 
 export const validation: typeof en.validation = {
-  required: '此欄位必填。',
+  required: '請填寫這個欄位。',
+  choiceRequired: '請選擇一個選項。',
   invalid: 'Fitfolio 無法在這裡使用這個值。',
   textTooLong: '最多 {{max}} 個字。',
   tooManyItems: '最多只能有 {{max}} 項。',
