@@ -28,7 +28,7 @@ test('a field error and the discard question in Chinese', async ({ page }) => {
   await expect(page.getByText('你是指')).toBeVisible();
   await captureScreen(page, 'chinese-length-editor-invalid');
 
-  await page.getByRole('button', { name: '取消' }).click();
+  await page.getByRole('button', { name: '返回' }).click();
   await captureScreen(page, 'chinese-discard');
 });
 

@@ -32,11 +32,6 @@ body > div[style*='safe-area-inset'] {
   scrollbar-width: none;
 }
 
-/* react-native-web renders each outermost Text with a dir attribute. Icons do not scale. */
-#root :is([dir='auto']:not([style*='font-family: material']), input, textarea) {
-  zoom: var(--font-scale, 1);
-}
-
 .date-input {
   padding: 12px;
   border: 1px solid light-dark(#d6d3d1, #57534e);
