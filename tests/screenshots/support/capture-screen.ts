@@ -1,9 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { getVariantMetadata } from '@/tests/e2e/support/variant-metadata';
+import { findControlViolations } from '@/tests/screenshots/support/control-audit';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 const SETTLE_INTERVAL_MS = 150;
@@ -15,7 +16,8 @@ type CaptureOptions = {
 };
 
 /**
- * Writes screenshots/<project name>/<name>.png. Wait for the expected content first.
+ * Writes screenshots/<project name>/<name>.png, and checks the role, label and size of each control.
+ * Wait for the expected content first.
  * captureLocale applies only during the capture, so that specs keep their English locators. Text
  * translated at an earlier event (sheets, toasts, field errors) therefore stays in English.
  */
@@ -30,6 +32,7 @@ export async function captureScreen(
   if (viewport && height) await page.setViewportSize({ ...viewport, height });
   if (captureLocale) await setLanguages(page, [captureLocale]);
   await writeScreenshot(name, await captureSettledPage(page));
+  expect.soft(await findControlViolations(page), `controls in ${name}`).toEqual([]);
   if (captureLocale) await setLanguages(page, null);
   if (viewport && height) await page.setViewportSize(viewport);
 }
