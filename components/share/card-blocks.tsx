@@ -3,20 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EstimateCard } from '@/components/estimates/estimate-card';
-import { AppText } from '@/components/ui/app-text';
+import { CardText } from '@/components/share/card-text';
 import { InsetPanel } from '@/components/ui/inset-panel';
 import { SPACING } from '@/constants/theme';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 import { addBullet, EMPTY_VALUE } from '@/lib/format/text';
 import type { LabelledText, Paragraph } from '@/lib/share/content';
 import type { TableLayout, TileLayout } from '@/lib/share/share-item';
+
+/** A longer value sets its tile's width, so that it stays on one line. */
+const MAX_COLUMN_VALUE_LENGTH = 6;
 
 export function CardTiles({ tiles }: { tiles: (LabelledText & TileLayout)[] }): ReactNode {
   return (
     <View style={styles.tiles}>
       {tiles.map(({ id, caption, value }) => (
-        <InsetPanel key={id} style={styles.tile}>
-          <AppText variant="caption">{caption}</AppText>
-          <AppText variant={tiles.length === 1 ? 'display' : 'value'}>{value}</AppText>
+        <InsetPanel
+          key={id}
+          style={[styles.tile, value.length <= MAX_COLUMN_VALUE_LENGTH && styles.column]}
+        >
+          <CardText variant="caption">{insertNoBreakSpaces(caption)}</CardText>
+          <CardText variant={tiles.length === 1 ? 'display' : 'value'}>{value}</CardText>
         </InsetPanel>
       ))}
     </View>
@@ -28,26 +35,26 @@ export function CardTable({ table }: { table: LabelledText & TableLayout }): Rea
   return (
     <InsetPanel style={styles.table}>
       <View>
-        <AppText variant="captionLabel">{table.label}</AppText>
-        <AppText variant="caption">{table.caption}</AppText>
+        <CardText variant="captionLabel">{table.label}</CardText>
+        <CardText variant="caption">{table.caption}</CardText>
       </View>
       <View style={styles.tableRow}>
         <View style={styles.rowLabel} />
         {table.rows.map(({ label }) => (
-          <AppText key={label} variant="caption" style={styles.cell}>
+          <CardText key={label} variant="caption" style={styles.cell}>
             {label}
-          </AppText>
+          </CardText>
         ))}
       </View>
       {table.columns.map((column, columnIndex) => (
         <View key={column} style={styles.tableRow}>
-          <AppText variant="caption" style={styles.rowLabel}>
+          <CardText variant="caption" style={styles.rowLabel}>
             {column}
-          </AppText>
+          </CardText>
           {table.rows.map(({ label, cells }) => (
-            <AppText key={label} variant="heading" style={styles.cell}>
+            <CardText key={label} variant="heading" style={styles.cell}>
               {cells[columnIndex] ?? EMPTY_VALUE}
-            </AppText>
+            </CardText>
           ))}
         </View>
       ))}
@@ -58,13 +65,13 @@ export function CardTable({ table }: { table: LabelledText & TableLayout }): Rea
 export function CardParagraph({ label, texts, tone }: Paragraph): ReactNode {
   const lines = (
     <>
-      <AppText variant={tone ? 'captionLabel' : 'caption'} color={tone}>
+      <CardText variant={tone ? 'captionLabel' : 'caption'} color={tone}>
         {label}
-      </AppText>
+      </CardText>
       {texts.map((text, index) => (
-        <AppText key={index} variant="label">
+        <CardText key={index} variant="label">
           {texts.length > 1 ? addBullet(text) : text}
-        </AppText>
+        </CardText>
       ))}
     </>
   );
@@ -77,10 +84,10 @@ export function CardEstimates({ estimates }: { estimates: LabelledText[] }): Rea
     <EstimateCard>
       {estimates.map(({ id, label, text }) => (
         <View key={id} style={styles.paragraph}>
-          <AppText variant="caption">{label}</AppText>
-          <AppText variant="label" color="violet">
-            {text}
-          </AppText>
+          <CardText variant="caption">{label}</CardText>
+          <CardText variant="label" color="violet">
+            {insertNoBreakSpaces(text)}
+          </CardText>
         </View>
       ))}
     </EstimateCard>
@@ -91,13 +98,13 @@ export function CardBrandSizes({ brandSizes }: { brandSizes: LabelledText[] }): 
   const { t } = useTranslation();
   return (
     <View style={styles.brands}>
-      <AppText variant="caption">{t('share.content.brandSizes')}</AppText>
+      <CardText variant="caption">{t('share.content.brandSizes')}</CardText>
       {brandSizes.map(({ id, label, text }) => (
         <View key={id} style={styles.brandRow}>
-          <AppText style={styles.brand}>{label}</AppText>
-          <AppText variant="label" style={styles.brandSize}>
+          <CardText style={styles.brand}>{label}</CardText>
+          <CardText variant="label" style={styles.brandSize}>
             {text}
-          </AppText>
+          </CardText>
         </View>
       ))}
     </View>
@@ -106,7 +113,15 @@ export function CardBrandSizes({ brandSizes }: { brandSizes: LabelledText[] }): 
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', justifyContent: 'space-between', gap: 0 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    justifyContent: 'space-between',
+    gap: 0,
+    paddingHorizontal: 10,
+  },
+  column: { flexBasis: '45%' },
   table: { gap: SPACING.sm },
   tableRow: { flexDirection: 'row', alignItems: 'center' },
   rowLabel: { flex: 2 },

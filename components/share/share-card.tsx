@@ -10,7 +10,7 @@ import {
   CardTable,
   CardTiles,
 } from '@/components/share/card-blocks';
-import { AppText } from '@/components/ui/app-text';
+import { CardText } from '@/components/share/card-text';
 import { Divider } from '@/components/ui/divider';
 import { Hero } from '@/components/ui/hero';
 import { Icon } from '@/components/ui/icon';
@@ -41,12 +41,12 @@ export function ShareCard({ ref, content, onLayout, onPhotoLoadEnd }: ShareCardP
     >
       <Hero style={styles.hero}>
         <View>
-          <AppText role="heading" variant="display" color="onHero">
+          <CardText role="heading" variant="display" color="onHero">
             {title}
-          </AppText>
-          <AppText variant="captionLabel" color="onHero">
+          </CardText>
+          <CardText variant="captionLabel" color="onHero">
             {subtitle}
-          </AppText>
+          </CardText>
         </View>
         <TapeTicks />
       </Hero>
@@ -66,7 +66,7 @@ export function ShareCard({ ref, content, onLayout, onPhotoLoadEnd }: ShareCardP
         <Divider />
         <View style={styles.signature}>
           <Icon name="tape-measure" color="accent" size={18} />
-          <AppText variant="caption">{t('common.appName')}</AppText>
+          <CardText variant="caption">{t('common.appName')}</CardText>
         </View>
       </View>
     </View>
