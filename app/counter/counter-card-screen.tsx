@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
-import { CounterFrame } from '@/components/counter/counter-frame';
+import { CounterFrame, MAX_COUNTER_FONT_SCALE } from '@/components/counter/counter-frame';
 import { EstimateBadge } from '@/components/estimates/estimate-card';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
@@ -31,6 +31,7 @@ export function CounterCardScreen({ route }: RouteProps<'CounterCard'>): ReactNo
             <AppText
               variant={items.length === 1 ? 'display' : 'value'}
               color={item.kind === 'allergy' ? 'red' : 'secondaryText'}
+              maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
               style={styles.text}
             >
               {item.label}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
-import { CounterFrame } from '@/components/counter/counter-frame';
+import { CounterFrame, MAX_COUNTER_FONT_SCALE } from '@/components/counter/counter-frame';
 import { ScreenLoader } from '@/components/layout/screen-loader';
 import { PrescriptionGrid } from '@/components/prescriptions/prescription-grid';
 import { AppText } from '@/components/ui/app-text';
@@ -30,7 +30,12 @@ export function PrescriptionCardScreen({ route }: RouteProps<'PrescriptionCard'>
               isSensitive={prescription.sensitive}
             >
               <PrescriptionGrid prescription={prescription} size="large" />
-              <AppText variant="title" color="secondaryText" style={styles.date}>
+              <AppText
+                variant="title"
+                color="secondaryText"
+                maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
+                style={styles.date}
+              >
                 {formatPrescriptionDate(prescription, format)}
               </AppText>
             </CounterFrame>

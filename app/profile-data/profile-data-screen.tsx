@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { AddPrompt } from '@/components/values/add-prompt';
 import { FIELD_CATEGORY_APPEARANCES } from '@/constants/appearance';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useProfileValues } from '@/hooks/use-profile-entries';
 import { useActiveProfile } from '@/hooks/use-profiles';
 import { getCategoryFieldKeys, listFieldCategories, summarizeFields } from '@/lib/field-categories';
@@ -18,6 +19,7 @@ export function ProfileDataScreen({ navigation }: RouteProps<'ProfileData'>): Re
   const { t } = format;
   const { id, kind } = useActiveProfile();
   const valuesQuery = useProfileValues(id);
+  const isLargeText = useLargeText();
 
   return (
     <Screen title={t('home.allDetails')} profileId={id}>
@@ -39,6 +41,7 @@ export function ProfileDataScreen({ navigation }: RouteProps<'ProfileData'>): Re
                     caption={summary ?? t(`profileData.categoryHints.${category}`)}
                     numberOfLines={2}
                     trailing={summary === null ? <AddPrompt /> : undefined}
+                    isStacked={isLargeText && summary === null}
                     onPress={() => navigation.navigate('FieldCategory', { category })}
                   />
                 );

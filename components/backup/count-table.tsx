@@ -8,6 +8,9 @@ import { SPACING } from '@/constants/theme';
 import { COUNT_NAMES, type DataCounts } from '@/lib/backup/backup-counts';
 import { formatLabelledValue } from '@/lib/format/text';
 
+/** A larger word does not fit its column. */
+const MAX_TABLE_FONT_SCALE = 1.5;
+
 type CountTableProps = {
   counts: DataCounts;
   /** Adds a second column, to compare a file with the phone. */
@@ -23,10 +26,19 @@ export function CountTable({ counts, storedCounts }: CountTableProps): ReactNode
     <RowGroup>
       {storedCounts && (
         <View aria-hidden style={[styles.row, styles.header]}>
-          <AppText variant="captionLabel" style={styles.count}>
+          <AppText
+            variant="captionLabel"
+            maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+            style={styles.count}
+          >
             {t('backup.import.inFile')}
           </AppText>
-          <AppText variant="captionLabel" color="secondaryText" style={styles.count}>
+          <AppText
+            variant="captionLabel"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+            style={styles.count}
+          >
             {t('backup.import.onPhone')}
           </AppText>
         </View>
@@ -54,7 +66,9 @@ function CountRow({ name, count, storedCount }: CountRowProps): ReactNode {
 
   return (
     <View accessible aria-label={accessibilityLabel} style={styles.row}>
-      <AppText style={styles.name}>{name}</AppText>
+      <AppText maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} style={styles.name}>
+        {name}
+      </AppText>
       <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
         {count}
       </AppText>

@@ -13,6 +13,9 @@ import { EMPTY_VALUE, formatLabelledValue, joinList } from '@/lib/format/text';
 import type { RecordedSize } from '@/lib/size-conversion';
 import { useFormat } from '@/providers/format-provider';
 
+/** A larger size, such as ≈38.5, does not fit its column. */
+const MAX_CELL_FONT_SCALE = 1.5;
+
 type ConversionTableProps = { size: RecordedSize; rows: ConversionRow[] };
 
 export function ConversionTable({ size, rows }: ConversionTableProps): ReactNode {
@@ -24,10 +27,18 @@ export function ConversionTable({ size, rows }: ConversionTableProps): ReactNode
       <EstimateCard>
         <View aria-hidden style={styles.row}>
           <View style={styles.cell} />
-          <AppText variant="caption" style={styles.cell}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={styles.cell}
+          >
             {t('converter.thisLabel')}
           </AppText>
-          <AppText variant="caption" style={styles.lastCell}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={styles.lastCell}
+          >
             {t('converter.mySize')}
           </AppText>
         </View>
@@ -62,13 +73,26 @@ function SystemRow({ size, row }: { size: RecordedSize; row: ConversionRow }): R
 
   return (
     <View accessible aria-label={joinList(spokenParts, t)} style={styles.row}>
-      <AppText color="secondaryText" style={styles.cell}>
+      <AppText
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        style={styles.cell}
+      >
         {formatSizeScale(row, t)}
       </AppText>
-      <AppText variant="heading" color={estimate ? 'violet' : 'text'} style={styles.cell}>
+      <AppText
+        variant="heading"
+        color={estimate ? 'violet' : 'text'}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        style={styles.cell}
+      >
         {estimate ? `${ESTIMATE_SIGN}${estimate.sizeLabel}` : typedLabel}
       </AppText>
-      <AppText variant={ownSize ? 'heading' : 'caption'} style={styles.lastCell}>
+      <AppText
+        variant={ownSize ? 'heading' : 'caption'}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        style={styles.lastCell}
+      >
         {ownSize ? formatMaskedMeasurement(ownSize, format, 'short') : EMPTY_VALUE}
       </AppText>
     </View>

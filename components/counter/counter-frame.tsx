@@ -14,6 +14,9 @@ import { useCopy } from '@/hooks/use-copy';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useTheme } from '@/providers/theme-provider';
 
+/** Keeps titles and labels smaller than the value, which already fills the width. */
+export const MAX_COUNTER_FONT_SCALE = 1.3;
+
 type CounterFrameProps = PropsWithChildren<{
   title: string;
   profileId: string;
@@ -46,7 +49,7 @@ export function CounterFrame({
                 role="heading"
                 variant="display"
                 color="accent"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
                 style={styles.title}
               >
                 {title}

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useMask } from '@/hooks/use-mask';
 import { createSizeItem } from '@/lib/counter-item';
 import { ESTIMATE_SIGN } from '@/lib/format/estimates';
@@ -15,9 +16,14 @@ import { MASK } from '@/lib/masking';
 import type { ReferenceSize } from '@/lib/reference-sizes';
 import { useFormat } from '@/providers/format-provider';
 
+/** Five or six systems make two even rows in thirds, where quarters would leave one alone. */
+const CELL_WIDTHS = { quarter: '21%', third: '30%', half: '45%' } as const;
+
 type EstimateGridProps = { profileId: string; estimates: ReferenceSize[] };
 
 export function EstimateGrid({ profileId, estimates }: EstimateGridProps): ReactNode {
+  const isLargeText = useLargeText();
+  const regularWidth = estimates.length > 4 ? CELL_WIDTHS.third : CELL_WIDTHS.quarter;
   return (
     <View style={styles.grid}>
       {estimates.map((estimate) => (
@@ -25,16 +31,16 @@ export function EstimateGrid({ profileId, estimates }: EstimateGridProps): React
           key={estimate.system}
           profileId={profileId}
           estimate={estimate}
-          isWide={estimates.length > 4}
+          minWidth={isLargeText ? CELL_WIDTHS.half : regularWidth}
         />
       ))}
     </View>
   );
 }
 
-type EstimateCellProps = { profileId: string; estimate: ReferenceSize; isWide: boolean };
+type EstimateCellProps = { profileId: string; estimate: ReferenceSize; minWidth: DimensionValue };
 
-function EstimateCell({ profileId, estimate, isWide }: EstimateCellProps): ReactNode {
+function EstimateCell({ profileId, estimate, minWidth }: EstimateCellProps): ReactNode {
   const { t } = useFormat();
   const navigation = useNavigation();
   const copyText = useCopy();
@@ -55,7 +61,7 @@ function EstimateCell({ profileId, estimate, isWide }: EstimateCellProps): React
       aria-label={joinList(isMasked ? [title, scale, t('common.hidden')] : [title, markedText], t)}
       onPress={isMasked ? revealValue : enlargeEstimate}
       onCopy={() => copyText(markedText, isSensitive)}
-      style={[styles.cell, isWide && styles.wideCell]}
+      style={[styles.cell, { minWidth }]}
     >
       <AppText variant="caption">{scale}</AppText>
       <AppText variant="heading" color="violet">
@@ -67,7 +73,5 @@ function EstimateCell({ profileId, estimate, isWide }: EstimateCellProps): React
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
-  cell: { minWidth: '21%', minHeight: SIZES.touchTarget },
-  // Five or six systems make two even rows, where four columns would leave one alone.
-  wideCell: { minWidth: '30%' },
+  cell: { minHeight: SIZES.touchTarget },
 });

@@ -8,6 +8,7 @@ import { Pill } from '@/components/ui/pill';
 import { RowGroup } from '@/components/ui/row-group';
 import { FIELD_CATEGORY_APPEARANCES } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useOpenEntry } from '@/hooks/use-open-entry';
 import { listFlaggedDocuments } from '@/lib/document-expiry';
 import { formatDate } from '@/lib/format/dates';
@@ -27,6 +28,7 @@ export function HomeAlerts({ profile, values }: HomeAlertsProps): ReactNode {
   const { t, today } = format;
   const navigation = useNavigation();
   const openEntry = useOpenEntry(profile.id);
+  const isLargeText = useLargeText();
 
   const documents = listFlaggedDocuments(values.documents, today);
   const outdated = Object.values(values.measurements).filter((measurement) =>
@@ -45,6 +47,7 @@ export function HomeAlerts({ profile, values }: HomeAlertsProps): ReactNode {
             caption={formatDate(document.expiresAt, format)}
             numberOfLines={1}
             trailing={<ExpiryPill document={document} />}
+            isStacked={isLargeText}
             onPress={() =>
               navigation.navigate('DocumentEditor', {
                 profileId: profile.id,
@@ -66,6 +69,7 @@ export function HomeAlerts({ profile, values }: HomeAlertsProps): ReactNode {
             title={getFieldLabel(fieldKey, t)}
             caption={formatDate(measuredAt, format)}
             trailing={<Pill tone="amber" label={t('measurements.measureAgain')} />}
+            isStacked={isLargeText}
             onPress={() => openEntry({ kind: 'measurement', fieldKey })}
           />
         ))}

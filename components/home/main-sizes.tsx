@@ -87,7 +87,11 @@ function SizeTile({ label, accessibilityLabel, children, ...handlers }: SizeTile
     <Touchable
       {...handlers}
       aria-label={accessibilityLabel}
-      style={[styles.tile, isCompact && styles.halfWidth, { backgroundColor: colors.mutedSurface }]}
+      style={[
+        styles.tile,
+        isCompact ? styles.halfWidth : styles.autoWidth,
+        { backgroundColor: colors.mutedSurface },
+      ]}
     >
       <AppText variant="caption">{label}</AppText>
       {children}
@@ -96,11 +100,10 @@ function SizeTile({ label, accessibilityLabel, children, ...handlers }: SizeTile
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  halfWidth: { minWidth: '45%' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  autoWidth: { flexGrow: 1, minWidth: 56 },
+  halfWidth: { minWidth: '48.5%' },
   tile: {
-    flexGrow: 1,
-    minWidth: 56,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,

@@ -7,11 +7,12 @@ import { FormContent } from '@/components/layout/form-content';
 import { Screen } from '@/components/layout/screen';
 import { SensitiveGate } from '@/components/layout/sensitive-gate';
 import { Button } from '@/components/ui/button';
-import { ButtonRow, useStackedButtons } from '@/components/ui/button-row';
+import { ButtonRow } from '@/components/ui/button-row';
 import { TextButton } from '@/components/ui/text-button';
 import { useAction } from '@/hooks/use-action';
 import { useEditorExit } from '@/hooks/use-editor-exit';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useSheets } from '@/providers/sheet-provider';
 import { useToast } from '@/providers/toast-provider';
 
@@ -56,7 +57,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const { confirm } = useSheets();
   const showToast = useToast();
   const goBack = useGoBack();
-  const areButtonsStacked = useStackedButtons();
+  const areButtonsStacked = useLargeText();
   const { isDirty } = useFormState({ control: form.control });
   const { isEditable, writeAndClose } = useEditorExit(isDirty);
   const [isGated] = useState(isSensitive);

@@ -52,6 +52,7 @@ export function OpticalInput({ control, fieldKey, title, caption }: OpticalInput
             <View style={styles.signControl}>
               <SegmentedControl
                 accessibilityLabel={t('profileData.prescription.sign', { name: label })}
+                isLarge
                 values={POWER_SIGNS}
                 selectedValue={getPowerSign(text)}
                 getLabel={(sign) => sign}

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { PremiumPill } from '@/components/ui/premium-pill';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
+import { useLargeText } from '@/hooks/use-large-text';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import type { ShareTemplate } from '@/lib/share/templates';
 import { useAppData } from '@/providers/app-data-provider';
@@ -65,6 +66,7 @@ function NewTemplateRow(): ReactNode {
   const navigation = useNavigation();
   const requirePremium = usePremiumGate();
   const { isPremium } = useAppData().subscription;
+  const isLargeText = useLargeText();
 
   function openEditor(): void {
     if (requirePremium('customTemplates')) navigation.navigate('TemplateEditor', {});
@@ -76,6 +78,7 @@ function NewTemplateRow(): ReactNode {
       caption={t('share.templates.createCaption')}
       appearance={{ icon: 'plus', tone: 'orange' }}
       trailing={isPremium ? undefined : <PremiumPill />}
+      isStacked={isLargeText && !isPremium}
       onPress={openEditor}
     />
   );

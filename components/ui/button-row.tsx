@@ -1,13 +1,12 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-
-const MAX_ROW_FONT_SCALE = 1.4;
+import { useLargeText } from '@/hooks/use-large-text';
 
 /** Buttons of equal width, stacked when the text is large. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
-  const isStacked = useStackedButtons();
+  const isStacked = useLargeText();
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       {Children.map(
@@ -16,10 +15,6 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
       )}
     </View>
   );
-}
-
-export function useStackedButtons(): boolean {
-  return useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { RowLayout } from '@/components/ui/row-layout';
 import { SheetHeading } from '@/components/ui/sheet-heading';
 import { Touchable } from '@/components/ui/touchable';
 import type { Appearance } from '@/constants/appearance';
+import { useLargeText } from '@/hooks/use-large-text';
 
 export type SheetOption<Value extends string> = {
   value: Value;
@@ -33,6 +34,7 @@ export function OptionSheet<Value extends string>({
   selectedValue,
   onSelect,
 }: OptionSheetProps<Value>): ReactNode {
+  const isLargeText = useLargeText();
   return (
     <>
       <SheetHeading title={title} message={message} />
@@ -48,6 +50,7 @@ export function OptionSheet<Value extends string>({
               title={label}
               numberOfLines={2}
               trailing={value === selectedValue ? <Icon name="check" color="accent" /> : trailing}
+              isStacked={isLargeText && value !== selectedValue}
             />
           </Touchable>
         ))}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useLargeText } from '@/hooks/use-large-text';
 import type { ForegroundColor } from '@/lib/theme-color';
 
 type SectionProps = PropsWithChildren<{
@@ -13,9 +14,10 @@ type SectionProps = PropsWithChildren<{
 }>;
 
 export function Section({ title, titleColor, trailing, children }: SectionProps): ReactNode {
+  const isLargeText = useLargeText();
   return (
     <View>
-      <View style={styles.header}>
+      <View style={[styles.header, isLargeText && styles.largeHeader]}>
         <AppText role="heading" variant="heading" color={titleColor} style={styles.title}>
           {title}
         </AppText>
@@ -37,6 +39,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
+  // Large text fills minHeight, which otherwise separates the heading from the content.
+  largeHeader: { paddingBottom: SPACING.sm },
   title: { flexShrink: 1, paddingVertical: SPACING.xs },
   trailing: {
     minHeight: 36,

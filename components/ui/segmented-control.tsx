@@ -7,13 +7,22 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/providers/theme-provider';
 
+/** Segments cannot wrap, and a larger label would break inside a word. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
+type SegmentedControlProps<Value extends string> = ChoiceProps<Value> & {
+  /** For labels of one symbol. */
+  isLarge?: boolean;
+};
+
 export function SegmentedControl<Value extends string>({
   accessibilityLabel,
   values,
   selectedValue,
   getLabel,
   onSelect,
-}: ChoiceProps<Value>): ReactNode {
+  isLarge,
+}: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const selectedColors = { backgroundColor: colors.surface, borderColor: colors.accent };
   const idleColors = { borderColor: colors.mutedSurface };
@@ -33,8 +42,11 @@ export function SegmentedControl<Value extends string>({
           style={[styles.segment, value === selectedValue ? selectedColors : idleColors]}
         >
           <AppText
-            variant="label"
+            variant={isLarge ? 'value' : 'label'}
             color={value === selectedValue ? 'accent' : 'secondaryText'}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.label}
           >
             {getLabel(value)}

@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   label: { flexShrink: 1 },
 });

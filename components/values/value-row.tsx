@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
 import { EnlargeableRow } from '@/components/values/enlargeable-row';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useFormat } from '@/providers/format-provider';
 
 /** A longer value would break across lines at full size in the compact layout. */
@@ -35,6 +36,8 @@ export function ValueRow({
 }: ValueRowProps): ReactNode {
   const { t } = useFormat();
   const isCompact = useCompactLayout();
+  const isLong = value.length > MAX_COMPACT_VALUE_LENGTH;
+  const isStacked = useLargeText() && isLong;
   return (
     <EnlargeableRow label={label} onEnlarge={onEnlarge}>
       <ListRow
@@ -42,10 +45,11 @@ export function ValueRow({
         title={label}
         caption={caption}
         accessibilityHint={t(isMasked ? 'common.revealHint' : 'common.editHint')}
+        isStacked={isStacked}
         trailing={
           <AppText
-            variant={isCompact && value.length > MAX_COMPACT_VALUE_LENGTH ? 'label' : 'value'}
-            style={styles.value}
+            variant={isCompact && isLong ? 'label' : 'value'}
+            style={!isStacked && styles.value}
           >
             {value}
             {unit ? <AppText variant="caption">{` ${unit}`}</AppText> : null}
