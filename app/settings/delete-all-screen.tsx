@@ -28,7 +28,7 @@ export function DeleteAllScreen(): ReactNode {
             variant="destructive"
             icon="trash-can-outline"
             label={t(isIncomplete ? 'common.retry' : 'settings.deleteAll.action')}
-            isDisabled={!matchesConfirmWord(text, confirmWord)}
+            isDisabled={!isIncomplete && !matchesConfirmWord(text, confirmWord)}
             isBusy={isDeleting}
             onPress={confirmDeletion}
           />

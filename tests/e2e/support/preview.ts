@@ -83,3 +83,12 @@ export async function setAppState(page: Page, appState: 'active' | 'background')
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
+
+/** expo-localization reads navigator.languages on languagechange. Null restores the default. */
+export async function setLanguages(page: Page, languages: string[] | null): Promise<void> {
+  await page.evaluate((value) => {
+    if (value) Object.defineProperty(navigator, 'languages', { value, configurable: true });
+    else Reflect.deleteProperty(navigator, 'languages');
+    window.dispatchEvent(new Event('languagechange'));
+  }, languages);
+}

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { expect, test, type Page } from '@playwright/test';
 
+import { setLanguages } from '@/tests/e2e/support/preview';
 import { getVariantMetadata } from '@/tests/e2e/support/variant-metadata';
 import { findControlViolations } from '@/tests/screenshots/support/control-audit';
 
@@ -53,13 +54,4 @@ async function writeScreenshot(name: string, image: Buffer): Promise<void> {
   const directory = path.join(OUTPUT_DIRECTORY, test.info().project.name);
   await mkdir(directory, { recursive: true });
   await writeFile(path.join(directory, `${name}.png`), image);
-}
-
-/** expo-localization reads navigator.languages on languagechange. Null restores the default. */
-async function setLanguages(page: Page, languages: string[] | null): Promise<void> {
-  await page.evaluate((value) => {
-    if (value) Object.defineProperty(navigator, 'languages', { value, configurable: true });
-    else Reflect.deleteProperty(navigator, 'languages');
-    window.dispatchEvent(new Event('languagechange'));
-  }, languages);
 }
