@@ -37,8 +37,13 @@ function getMaxFontScale(element: HTMLElement): number {
 }
 
 function getFiber(element: HTMLElement): Fiber {
-  const properties: [string, Fiber][] = Object.entries(element);
-  const property = properties.find(([name]) => name.startsWith('__reactFiber$'));
-  if (!property) throw new Error(`<${element.localName}> has no __reactFiber$ property`);
-  return property[1];
+  const fiber: unknown = Object.entries(element).find(([name]) =>
+    name.startsWith('__reactFiber$'),
+  )?.[1];
+  if (!isFiber(fiber)) throw new Error(`<${element.localName}> has no __reactFiber$ property`);
+  return fiber;
+}
+
+function isFiber(value: unknown): value is Fiber {
+  return typeof value === 'object' && value !== null && 'memoizedProps' in value;
 }
