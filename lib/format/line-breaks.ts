@@ -4,7 +4,7 @@ const NON_BREAKING_SPACE_PATTERNS = [
   // After a number other than a year: "69 brands", "231 mm".
   /(?<=\d)(?<!\b(?:19|20)\d\d) /g,
   // Before a year, or a number that ends its phrase: "Mar 2026", "women 8".
-  /(?<![·,]) (?=\d{4}\b|[\d./]+(?:$|,|\s[·(]))/g,
+  /(?<![·,]) (?=\d{4}\b|[\d./]+(?:$|[,、（]|\s[·(]))/g,
   // After a code or the estimate sign: "UK women", "SPH −2.25".
   /(?<=\b[A-Z]{2,4}|≈) /g,
   // Before a separator, so that no line starts with one.

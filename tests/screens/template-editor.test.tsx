@@ -21,6 +21,6 @@ describe('a new template', () => {
 
     await press('Save');
 
-    expect(await screen.findByText('Choose at least one.')).toBeOnTheScreen();
+    expect(await screen.findByText('Choose at least one field.')).toBeOnTheScreen();
   });
 });

@@ -78,7 +78,7 @@ export const profileData = {
     other: 'Other detail',
     otherExample: 'Such as an email address',
     label: 'Label',
-    labelExample: 'Such as Email or Gym locker',
+    labelExample: 'Email, gym locker…',
     value: 'Detail',
     otherHint: 'Fitfolio isn’t a safe: leave out card numbers and passwords.',
     bloodTypeHint: 'If you don’t know whether it’s + or -, choose the letter alone.',

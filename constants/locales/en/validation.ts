@@ -4,7 +4,7 @@ export const validation = {
   invalid: 'This isn’t a value that Fitfolio can use here.',
   textTooLong: 'Keep this to {{max}} characters or fewer.',
   tooManyItems: 'There can be at most {{max}} of these.',
-  selectionRequired: 'Choose at least one.',
+  selectionRequired: 'Choose at least one field.',
   sizingGroupRequired: 'Choose which scale this size is on.',
   invalidDate: 'This isn’t a real date. Write it like 2027-01-31.',
   invalidLength: 'Enter one number from {{min}} to {{max}} {{unit}}.',

@@ -6,7 +6,7 @@ export const validation: typeof en.validation = {
   invalid: 'Fitfolio 無法在這裡使用這個值。',
   textTooLong: '最多 {{max}} 個字。',
   tooManyItems: '最多只能有 {{max}} 項。',
-  selectionRequired: '請至少選擇一項。',
+  selectionRequired: '請至少選擇一個欄位。',
   sizingGroupRequired: '請選擇這個尺寸的尺碼類別。',
   invalidDate: '日期無效，請依 2027-01-31 的格式輸入。',
   // unit and suggestedUnit are codes such as 'cm'. $t() gives the labels of the unit switch.
