@@ -27,8 +27,8 @@ export function DeleteAllScreen(): ReactNode {
           <Button
             variant="destructive"
             icon="trash-can-outline"
-            label={t(isIncomplete ? 'settings.deleteAll.tryAgain' : 'settings.deleteAll.action')}
-            isDisabled={!matchesConfirmWord(text, confirmWord)}
+            label={t(isIncomplete ? 'common.retry' : 'settings.deleteAll.action')}
+            isDisabled={!isIncomplete && !matchesConfirmWord(text, confirmWord)}
             isBusy={isDeleting}
             onPress={confirmDeletion}
           />

@@ -1,11 +1,12 @@
 import type * as en from '@/constants/locales/en/validation';
 
 export const validation: typeof en.validation = {
-  required: '此欄位必填。',
+  required: '請填寫這個欄位。',
+  choiceRequired: '請選擇一個選項。',
   invalid: 'Fitfolio 無法在這裡使用這個值。',
   textTooLong: '最多 {{max}} 個字。',
   tooManyItems: '最多只能有 {{max}} 項。',
-  selectionRequired: '請至少選擇一項。',
+  selectionRequired: '請至少選擇一個欄位。',
   sizingGroupRequired: '請選擇這個尺寸的尺碼類別。',
   invalidDate: '日期無效，請依 2027-01-31 的格式輸入。',
   // unit and suggestedUnit are codes such as 'cm'. $t() gives the labels of the unit switch.

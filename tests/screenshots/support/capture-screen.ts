@@ -1,9 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
+import { setLanguages } from '@/tests/e2e/support/preview';
 import { getVariantMetadata } from '@/tests/e2e/support/variant-metadata';
+import { findControlViolations } from '@/tests/screenshots/support/control-audit';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 const SETTLE_INTERVAL_MS = 150;
@@ -15,7 +17,8 @@ type CaptureOptions = {
 };
 
 /**
- * Writes screenshots/<project name>/<name>.png. Wait for the expected content first.
+ * Writes screenshots/<project name>/<name>.png, and checks the role, label and size of each control.
+ * Wait for the expected content first.
  * captureLocale applies only during the capture, so that specs keep their English locators. Text
  * translated at an earlier event (sheets, toasts, field errors) therefore stays in English.
  */
@@ -30,6 +33,7 @@ export async function captureScreen(
   if (viewport && height) await page.setViewportSize({ ...viewport, height });
   if (captureLocale) await setLanguages(page, [captureLocale]);
   await writeScreenshot(name, await captureSettledPage(page));
+  expect.soft(await findControlViolations(page), `controls in ${name}`).toEqual([]);
   if (captureLocale) await setLanguages(page, null);
   if (viewport && height) await page.setViewportSize(viewport);
 }
@@ -50,13 +54,4 @@ async function writeScreenshot(name: string, image: Buffer): Promise<void> {
   const directory = path.join(OUTPUT_DIRECTORY, test.info().project.name);
   await mkdir(directory, { recursive: true });
   await writeFile(path.join(directory, `${name}.png`), image);
-}
-
-/** expo-localization reads navigator.languages on languagechange. Null restores the default. */
-async function setLanguages(page: Page, languages: string[] | null): Promise<void> {
-  await page.evaluate((value) => {
-    if (value) Object.defineProperty(navigator, 'languages', { value, configurable: true });
-    else Reflect.deleteProperty(navigator, 'languages');
-    window.dispatchEvent(new Event('languagechange'));
-  }, languages);
 }
