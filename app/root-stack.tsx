@@ -5,8 +5,8 @@ import { ExportScreen } from '@/app/backup/export-screen';
 import { ImportScreen } from '@/app/backup/import-screen';
 import { BrandRecordEditorScreen } from '@/app/brand-records/brand-record-editor-screen';
 import { BrandScreen } from '@/app/brand-records/brand-screen';
-import { CounterCardScreen } from '@/app/counter/counter-card-screen';
-import { PrescriptionCardScreen } from '@/app/counter/prescription-card-screen';
+import { PrescriptionCardScreen } from '@/app/full-screen/prescription-card-screen';
+import { ValueCardScreen } from '@/app/full-screen/value-card-screen';
 import { HistoryEntryEditorScreen } from '@/app/measurements/history-entry-editor-screen';
 import { MeasurementEditorScreen } from '@/app/measurements/measurement-editor-screen';
 import { QuickStartScreen } from '@/app/measurements/quick-start-screen';
@@ -57,7 +57,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />
       <Stack.Screen name="QuickStart" component={QuickStartScreen} />
       <Stack.Screen name="SizeConverter" component={SizeConverterScreen} />
-      <Stack.Screen name="CounterCard" component={CounterCardScreen} />
+      <Stack.Screen name="ValueCard" component={ValueCardScreen} />
       <Stack.Screen name="PrescriptionCard" component={PrescriptionCardScreen} />
       <Stack.Screen name="Brand" component={BrandScreen} />
       <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />

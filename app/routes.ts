@@ -10,7 +10,7 @@ import type {
   StyleCategory,
 } from '@/constants/records';
 import type { SizeCategory } from '@/constants/sizes';
-import type { CounterItem } from '@/lib/counter-item';
+import type { FullScreenItem } from '@/lib/full-screen-item';
 import type { PhotoSource } from '@/services/app-services';
 import type { PremiumFeature } from '@/services/errors';
 import type { RecordTarget } from '@/services/service-context';
@@ -41,7 +41,7 @@ export type StackParamList = {
   ScenarioEditor: { scenarioId?: string };
   QuickStart: ProfileParams;
   SizeConverter: ProfileParams & { categories: SizeCategory[] };
-  CounterCard: ProfileParams & { title: string; items: CounterItem[]; isSensitive?: boolean };
+  ValueCard: ProfileParams & { title: string; items: FullScreenItem[]; isSensitive?: boolean };
   PrescriptionCard: ProfileParams & { lensType: LensType };
   /** The advice for itemType comes first. */
   Brand: ProfileParams & { brand: string; itemType?: ItemType };

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useCopy } from '@/hooks/use-copy';
 import { useMask } from '@/hooks/use-mask';
-import { createSizeItem } from '@/lib/counter-item';
 import { getValueLabel } from '@/lib/format/labels';
 import { formatMeasurement } from '@/lib/format/measurements';
+import { createSizeItem } from '@/lib/full-screen-item';
 import { getRecordedSize } from '@/lib/measurements';
 import type { Measurement } from '@/lib/schemas/measurement';
 import { useFormat } from '@/providers/format-provider';
@@ -30,7 +30,7 @@ export function useMeasurementActions(measurement: Measurement): MeasurementActi
     revealValue,
     copyValue: () => copyText(text, sensitive),
     enlargeValue: () =>
-      navigation.navigate('CounterCard', {
+      navigation.navigate('ValueCard', {
         profileId,
         title: getValueLabel(fieldKey, format.t),
         items: [size ? createSizeItem(size, format.t) : { value: text }],

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCopy } from '@/hooks/use-copy';
-import { getPreferenceCounterItems } from '@/lib/profile-entries';
+import { getPreferenceFullScreenItems } from '@/lib/profile-entries';
 import type { Preference } from '@/lib/schemas/preference';
 
 type PreferenceActions = {
@@ -26,10 +26,10 @@ export function usePreferenceActions(
       navigation.navigate('PreferenceEditor', { profileId, recordId: id, category }),
     copyValue: () => copyText(text),
     enlargeValue: () =>
-      navigation.navigate('CounterCard', {
+      navigation.navigate('ValueCard', {
         profileId,
         title: t(`profileData.preferences.names.${category}`),
-        items: getPreferenceCounterItems(preference, preferences, t),
+        items: getPreferenceFullScreenItems(preference, preferences, t),
       }),
   };
 }

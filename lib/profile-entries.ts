@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { FieldKey } from '@/constants/fields';
 import { DETAIL_KEYS, type DetailKey, type PreferenceCategory } from '@/constants/records';
-import type { CounterItem } from '@/lib/counter-item';
 import { joinList } from '@/lib/format/text';
+import type { FullScreenItem } from '@/lib/full-screen-item';
 import type { Detail } from '@/lib/schemas/detail';
 import type { Preference } from '@/lib/schemas/preference';
 
@@ -25,16 +25,16 @@ export function selectDetails(details: Detail[], detailKeys: DetailKey[]): Detai
 }
 
 /** Whoever prepares a drink or a meal sees the allergies with it. */
-export function getPreferenceCounterItems(
+export function getPreferenceFullScreenItems(
   { category, text }: Preference,
   preferences: Preference[],
   t: TFunction,
-): CounterItem[] {
+): FullScreenItem[] {
   const allergies = selectPreferences(preferences, 'allergy');
   const isConsumed = category === 'drink' || category === 'food';
   if (!isConsumed || allergies.length === 0) return [{ value: text }];
 
-  const allergyItem: CounterItem = {
+  const allergyItem: FullScreenItem = {
     kind: 'allergy',
     label: t('profileData.preferences.allergicTo'),
     value: joinList(

@@ -5,7 +5,7 @@ import { BasicsScenario } from '@/app/scenarios/basics-scenario';
 import { CustomScenario } from '@/app/scenarios/custom-scenario';
 import { DrinksScenario } from '@/app/scenarios/drinks-scenario';
 import { GlassesScenario } from '@/app/scenarios/glasses-scenario';
-import { LastLookScenario } from '@/app/scenarios/last-look-scenario';
+import { LatestStyleScenario } from '@/app/scenarios/latest-style-scenario';
 import { PreferencesScenario } from '@/app/scenarios/preferences-scenario';
 import { ShoppingScenario } from '@/app/scenarios/shopping-scenario';
 import { TravelScenario } from '@/app/scenarios/travel-scenario';
@@ -20,9 +20,9 @@ const BUILT_IN_VIEWS: Record<BuiltInScenarioId, ComponentType<ScenarioViewProps>
   rings: ShoppingScenario,
   glasses: GlassesScenario,
   drinks: DrinksScenario,
-  hair: LastLookScenario,
-  nails: LastLookScenario,
-  lashes: LastLookScenario,
+  hair: LatestStyleScenario,
+  nails: LatestStyleScenario,
+  lashes: LatestStyleScenario,
   preferences: PreferencesScenario,
   basics: BasicsScenario,
   travel: TravelScenario,

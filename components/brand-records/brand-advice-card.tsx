@@ -29,7 +29,7 @@ export function BrandAdviceCard({ advice }: { advice: BrandAdvice }): ReactNode 
 
   function enlargeAnswer(): void {
     const value = advice.size === null ? `${answer}\n${reason}` : answer;
-    navigation.navigate('CounterCard', {
+    navigation.navigate('ValueCard', {
       profileId,
       title: brand,
       items: [{ label: typeLabel, value }],

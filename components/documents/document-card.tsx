@@ -12,7 +12,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { FIELD_CATEGORY_APPEARANCES } from '@/constants/appearance';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
-import type { CounterItem } from '@/lib/counter-item';
 import { getExpiry } from '@/lib/document-expiry';
 import { formatDate } from '@/lib/format/dates';
 import {
@@ -22,6 +21,7 @@ import {
   formatExpiryDate,
 } from '@/lib/format/documents';
 import { joinCaption } from '@/lib/format/text';
+import type { FullScreenItem } from '@/lib/full-screen-item';
 import type { DocumentRecord } from '@/lib/schemas/document';
 import { useFormat } from '@/providers/format-provider';
 
@@ -40,9 +40,9 @@ export function DocumentCard({ document }: { document: DocumentRecord }): ReactN
   const dateText = formatExpiryDate(document, format);
 
   function enlargeDocument(): void {
-    const items: CounterItem[] = [{ label: t('profileData.documents.expiresAt'), value: date }];
+    const items: FullScreenItem[] = [{ label: t('profileData.documents.expiresAt'), value: date }];
     if (last4 !== null) items.push({ label: t('profileData.documents.last4'), value: last4 });
-    navigation.navigate('CounterCard', { profileId, title: label, items, isSensitive: true });
+    navigation.navigate('ValueCard', { profileId, title: label, items, isSensitive: true });
   }
 
   return (
@@ -78,7 +78,7 @@ export function DocumentCard({ document }: { document: DocumentRecord }): ReactN
           icon="arrow-expand"
           color="secondaryText"
           size={18}
-          accessibilityLabel={t('counter.showNamed', { name: label })}
+          accessibilityLabel={t('fullScreen.showNamed', { name: label })}
           onPress={enlargeDocument}
         />
       </View>

@@ -8,10 +8,10 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useMask } from '@/hooks/use-mask';
-import { createSizeItem } from '@/lib/counter-item';
 import { ESTIMATE_SIGN } from '@/lib/format/estimates';
 import { formatEstimate, formatSizeScale } from '@/lib/format/sizes';
 import { joinList } from '@/lib/format/text';
+import { createSizeItem } from '@/lib/full-screen-item';
 import { MASK } from '@/lib/masking';
 import type { ReferenceSize } from '@/lib/reference-sizes';
 import { useFormat } from '@/providers/format-provider';
@@ -53,7 +53,7 @@ function EstimateCell({ profileId, estimate, minWidth }: EstimateCellProps): Rea
 
   function enlargeEstimate(): void {
     const item = { ...createSizeItem(estimate, t), kind: 'estimate' } as const;
-    navigation.navigate('CounterCard', { profileId, title, items: [item], isSensitive });
+    navigation.navigate('ValueCard', { profileId, title, items: [item], isSensitive });
   }
 
   return (

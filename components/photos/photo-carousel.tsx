@@ -42,5 +42,10 @@ export function PhotoCarousel({ photoNames }: { photoNames: string[] }): ReactNo
 
 const styles = StyleSheet.create({
   frame: { width: '100%', aspectRatio: 10 / 7 },
-  counter: { position: 'absolute', right: SPACING.md, bottom: SPACING.md, pointerEvents: 'none' },
+  counter: {
+    position: 'absolute',
+    right: SPACING.md,
+    bottom: SPACING.md,
+    pointerEvents: 'none',
+  },
 });

@@ -19,5 +19,9 @@ export function PhotoCounter({ index, total }: { index: number; total: number })
 }
 
 const styles = StyleSheet.create({
-  counter: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADII.pill },
+  counter: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+  },
 });

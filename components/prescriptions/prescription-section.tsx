@@ -109,7 +109,7 @@ function PrescriptionCard({ profileId, prescription, onEdit }: PrescriptionCardP
         <TextButton
           icon="arrow-expand"
           label={t('profileData.fullScreen')}
-          accessibilityLabel={t('counter.showNamed', { name: title })}
+          accessibilityLabel={t('fullScreen.showNamed', { name: title })}
           onPress={() => navigation.navigate('PrescriptionCard', { profileId, lensType })}
         />
       </View>

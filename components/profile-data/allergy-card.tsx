@@ -22,7 +22,7 @@ export function AllergyCard({ profileId, allergies }: AllergyCardProps): ReactNo
   const navigation = useNavigation();
 
   function enlargeAllergies(): void {
-    navigation.navigate('CounterCard', {
+    navigation.navigate('ValueCard', {
       profileId,
       title: t('profileData.preferences.allergicTo'),
       items: allergies.map(({ text }) => ({ kind: 'allergy', value: text })),
@@ -40,7 +40,7 @@ export function AllergyCard({ profileId, allergies }: AllergyCardProps): ReactNo
         icon="arrow-expand"
         color="red"
         size={18}
-        accessibilityLabel={t('counter.showNamed', {
+        accessibilityLabel={t('fullScreen.showNamed', {
           name: t('profileData.preferences.titles.allergy'),
         })}
         onPress={enlargeAllergies}

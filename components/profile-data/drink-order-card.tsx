@@ -22,7 +22,7 @@ export function DrinkOrderCard({ order, preferences }: DrinkOrderCardProps): Rea
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={t('counter.showNamed', { name: order.text })}
+        aria-label={t('fullScreen.showNamed', { name: order.text })}
         onPress={enlargeValue}
         onCopy={copyValue}
         style={styles.order}

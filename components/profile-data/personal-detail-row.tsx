@@ -34,7 +34,7 @@ export function PersonalDetailRow({ detail }: { detail: Detail }): ReactNode {
 
   function enlargeValue(): void {
     const items = [{ value }];
-    navigation.navigate('CounterCard', { profileId, title: label, items, isSensitive: sensitive });
+    navigation.navigate('ValueCard', { profileId, title: label, items, isSensitive: sensitive });
   }
 
   return (

@@ -26,7 +26,7 @@ export function NextTimePanel({ profileId, label, text }: NextTimePanelProps): R
       aria-label={formatLabelledValue(label, text, t)}
       accessibilityHint={t('styling.fullScreenHint')}
       onPress={() =>
-        navigation.navigate('CounterCard', { profileId, title: label, items: [{ value: text }] })
+        navigation.navigate('ValueCard', { profileId, title: label, items: [{ value: text }] })
       }
       onCopy={() => copyText(text)}
     >

@@ -33,7 +33,7 @@ export function StyleDetailsPanel({ record }: { record: StyleRecord }): ReactNod
       aria-label={summary}
       accessibilityHint={t('styling.fullScreenHint')}
       onPress={() =>
-        navigation.navigate('CounterCard', { profileId: record.profileId, title, items })
+        navigation.navigate('ValueCard', { profileId: record.profileId, title, items })
       }
       onCopy={() => copyText(summary)}
     >

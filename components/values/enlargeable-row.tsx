@@ -17,7 +17,7 @@ export function EnlargeableRow({ label, onEnlarge, children }: EnlargeableRowPro
         icon="arrow-expand"
         color="secondaryText"
         size={18}
-        accessibilityLabel={t('counter.showNamed', { name: label })}
+        accessibilityLabel={t('fullScreen.showNamed', { name: label })}
         onPress={onEnlarge}
       />
     </View>

@@ -51,14 +51,14 @@ test('the growth of a child', async ({ page }) => {
 test('the converter and the full-screen card', async ({ page }) => {
   await openApp(page, { data: 'full' });
   await page.getByRole('button', { name: 'Shoe, US women 8' }).click();
-  await captureScreen(page, 'counter-size');
+  await captureScreen(page, 'full-screen-size');
 
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Buying clothes' }).click();
   await captureScreen(page, 'scenario-clothes-whole', { height: 1800 });
 
   await page.getByRole('button', { name: /^Top size, ≈ EU/ }).click();
-  await captureScreen(page, 'counter-estimate');
+  await captureScreen(page, 'full-screen-estimate');
 
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Size converter' }).click();

@@ -58,10 +58,10 @@ test('drink and allergy cards, and the preference editor', async ({ page }) => {
   await openApp(page, { data: 'full' });
   await pressButton(page, /Ordering drinks/);
   await pressButton(page, /^Show Oolong/);
-  await captureScreen(page, 'counter-drink');
+  await captureScreen(page, 'full-screen-drink');
   await pressButton(page, 'Done');
   await pressButton(page, /Show Allergies full screen/);
-  await captureScreen(page, 'counter-allergies');
+  await captureScreen(page, 'full-screen-allergies');
   await pressButton(page, 'Done');
   await pressButton(page, /Add Allergy/);
   await captureScreen(page, 'preference-editor');

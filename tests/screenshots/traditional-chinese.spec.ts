@@ -35,7 +35,7 @@ test('a field error and the discard question in Chinese', async ({ page }) => {
 test('the full-screen card and search in Chinese', async ({ page }) => {
   await openApp(page, { data: 'full' });
   await page.getByRole('button', { name: /^鞋子/ }).click();
-  await captureScreen(page, 'chinese-counter-size');
+  await captureScreen(page, 'chinese-full-screen-size');
 
   await page.getByRole('button', { name: '完成' }).click();
   await page.getByRole('tab', { name: '搜尋' }).click();

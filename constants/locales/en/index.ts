@@ -3,7 +3,7 @@ import { brands } from './brands';
 import { authentication, common, editor, errors, formats, limits } from './common';
 import { fields, sizes } from './fields';
 import { home, quickStart, scenarios } from './home';
-import { converter, counter, estimates, measurements } from './measurements';
+import { converter, estimates, fullScreen, measurements } from './measurements';
 import { photos } from './photos';
 import { premium } from './premium';
 import { privacy } from './privacy';
@@ -23,7 +23,7 @@ export const en = {
   brands,
   common,
   converter,
-  counter,
+  fullScreen,
   editor,
   errors,
   estimates,

@@ -67,6 +67,6 @@ export const converter = {
   unknownLabel: 'That size isn’t on the chart, which runs from {{first}} to {{last}}.',
 };
 
-export const counter = {
+export const fullScreen = {
   showNamed: 'Show {{name}} full screen',
 };

@@ -5,7 +5,7 @@ import { brands } from './brands';
 import { authentication, common, editor, errors, formats, limits } from './common';
 import { fields, sizes } from './fields';
 import { home, quickStart, scenarios } from './home';
-import { converter, counter, estimates, measurements } from './measurements';
+import { converter, estimates, fullScreen, measurements } from './measurements';
 import { photos } from './photos';
 import { premium } from './premium';
 import { privacy } from './privacy';
@@ -25,7 +25,7 @@ export const zhHant: typeof en = {
   brands,
   common,
   converter,
-  counter,
+  fullScreen,
   editor,
   errors,
   estimates,

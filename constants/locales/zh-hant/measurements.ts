@@ -69,6 +69,6 @@ export const converter: typeof en.converter = {
   unknownLabel: '對照表中沒有這個尺寸，範圍是 {{first}} 到 {{last}}。',
 };
 
-export const counter: typeof en.counter = {
+export const fullScreen: typeof en.fullScreen = {
   showNamed: '全螢幕顯示{{name}}',
 };

@@ -21,7 +21,7 @@ import { joinCaption } from '@/lib/format/text';
 import type { StyleRecord } from '@/lib/schemas/style-record';
 import { useFormat } from '@/providers/format-provider';
 
-export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
+export function LatestStyleCard({ record }: { record: StyleRecord }): ReactNode {
   const { t } = useFormat();
   const navigation = useNavigation();
   const { id, profileId, photoNames, nextTimeChange, note } = record;
@@ -38,7 +38,7 @@ export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
         <PhotoCarousel key={photoNames.join()} photoNames={photoNames} />
       )}
       <View style={styles.content}>
-        <LookHeading record={record} onEdit={openEditor} />
+        <StyleHeading record={record} onEdit={openEditor} />
         <StyleDetailsPanel record={record} />
         {nextTimeChange !== null && (
           <NextTimePanel
@@ -64,7 +64,7 @@ export function LatestLookCard({ record }: { record: StyleRecord }): ReactNode {
   );
 }
 
-function LookHeading({ record, onEdit }: { record: StyleRecord; onEdit: () => void }): ReactNode {
+function StyleHeading({ record, onEdit }: { record: StyleRecord; onEdit: () => void }): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { category, date } = record;

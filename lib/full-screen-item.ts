@@ -4,7 +4,7 @@ import { formatSizeScale, type Size } from '@/lib/format/sizes';
 import { isRegionalSystem } from '@/lib/size-scale';
 
 /** One line of a full-screen card. */
-export type CounterItem = { label?: string; value: string; kind?: 'estimate' | 'allergy' };
+export type FullScreenItem = { label?: string; value: string; kind?: 'estimate' | 'allergy' };
 
 const MIN_FONT_SIZE = 28;
 const MAX_FONT_SIZE = 120;
@@ -22,14 +22,14 @@ const TEXT_SIDE_RATIO = 0.72;
 export function createSizeItem(
   { system, sizeLabel, sizingGroup }: Size,
   t: TFunction,
-): CounterItem {
+): FullScreenItem {
   return isRegionalSystem(system)
     ? { label: formatSizeScale({ system, sizingGroup }, t), value: sizeLabel }
     : { value: sizeLabel };
 }
 
 /** The largest size at which no word breaks and all the text fits in a square of side width. */
-export function getCounterFontSize(values: string[], width: number): number {
+export function getFullScreenFontSize(values: string[], width: number): number {
   const words = values.flatMap((value) => value.split(/\s+|(?=[\u3000-\u9fff])/));
   const longestWord = Math.max(...words.map(measureText));
   const totalWidth = values.reduce(

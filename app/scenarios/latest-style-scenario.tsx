@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListHeading } from '@/components/layout/list-heading';
 import { PagedList } from '@/components/layout/paged-list';
 import { ScenarioFrame, type ScenarioViewProps } from '@/components/scenarios/scenario-frame';
-import { LatestLookCard } from '@/components/style-records/latest-look-card';
+import { LatestStyleCard } from '@/components/style-records/latest-style-card';
 import { StyleRecordRow } from '@/components/style-records/style-record-row';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -15,7 +15,7 @@ import { useNewStyleRecord } from '@/hooks/use-new-record';
 import { useStyleRecords } from '@/hooks/use-style-records';
 import { getScenarioStyleCategories } from '@/lib/scenarios';
 
-export function LastLookScenario({ scenario, profile }: ScenarioViewProps): ReactNode {
+export function LatestStyleScenario({ scenario, profile }: ScenarioViewProps): ReactNode {
   const { t } = useTranslation();
   const categories = getScenarioStyleCategories(scenario);
   const recordsQuery = useStyleRecords({ profileId: profile.id, categories });
@@ -43,7 +43,7 @@ export function LastLookScenario({ scenario, profile }: ScenarioViewProps): Reac
 
   const header = latestRecord ? (
     <>
-      <LatestLookCard record={latestRecord} />
+      <LatestStyleCard record={latestRecord} />
       {earlierRecords?.length !== 0 && <ListHeading title={t('styling.earlier')} />}
     </>
   ) : (

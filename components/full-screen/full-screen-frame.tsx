@@ -15,9 +15,9 @@ import { useGoBack } from '@/hooks/use-go-back';
 import { useTheme } from '@/providers/theme-provider';
 
 /** Keeps titles and labels smaller than the value, which already fills the width. */
-export const MAX_COUNTER_FONT_SCALE = 1.3;
+export const MAX_FULL_SCREEN_FONT_SCALE = 1.3;
 
-type CounterFrameProps = PropsWithChildren<{
+type FullScreenFrameProps = PropsWithChildren<{
   title: string;
   profileId: string;
   clipboardText: string;
@@ -25,13 +25,13 @@ type CounterFrameProps = PropsWithChildren<{
 }>;
 
 /** A full-screen card to hold up at a counter. */
-export function CounterFrame({
+export function FullScreenFrame({
   title,
   profileId,
   clipboardText,
   isSensitive = false,
   children,
-}: CounterFrameProps): ReactNode {
+}: FullScreenFrameProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -49,7 +49,7 @@ export function CounterFrame({
                 role="heading"
                 variant="display"
                 color="accent"
-                maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FULL_SCREEN_FONT_SCALE}
                 style={styles.title}
               >
                 {title}

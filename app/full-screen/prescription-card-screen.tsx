@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
-import { CounterFrame, MAX_COUNTER_FONT_SCALE } from '@/components/counter/counter-frame';
+import {
+  FullScreenFrame,
+  MAX_FULL_SCREEN_FONT_SCALE,
+} from '@/components/full-screen/full-screen-frame';
 import { ScreenLoader } from '@/components/layout/screen-loader';
 import { PrescriptionGrid } from '@/components/prescriptions/prescription-grid';
 import { AppText } from '@/components/ui/app-text';
@@ -23,7 +26,7 @@ export function PrescriptionCardScreen({ route }: RouteProps<'PrescriptionCard'>
         const prescription = findCurrentPrescription(measurements, lensType);
         return (
           prescription && (
-            <CounterFrame
+            <FullScreenFrame
               title={title}
               profileId={profileId}
               clipboardText={formatPrescription(prescription, format)}
@@ -33,12 +36,12 @@ export function PrescriptionCardScreen({ route }: RouteProps<'PrescriptionCard'>
               <AppText
                 variant="title"
                 color="secondaryText"
-                maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FULL_SCREEN_FONT_SCALE}
                 style={styles.date}
               >
                 {formatPrescriptionDate(prescription, format)}
               </AppText>
-            </CounterFrame>
+            </FullScreenFrame>
           )
         );
       }}

@@ -1,4 +1,4 @@
-import { getCounterFontSize } from '@/lib/counter-item';
+import { getFullScreenFontSize } from '@/lib/full-screen-item';
 
 test.each([
   ['a short value', ['M'], 120],
@@ -6,5 +6,5 @@ test.each([
   ['several items', ['M', 'L', 'S', 'M'], 40],
   ['a long text', ['oat milk '.repeat(40)], 28],
 ])('the font size of %s at a width of 350', (_name, values, expected) => {
-  expect(getCounterFontSize(values, 350)).toBe(expected);
+  expect(getFullScreenFontSize(values, 350)).toBe(expected);
 });

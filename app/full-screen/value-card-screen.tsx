@@ -4,24 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
-import { CounterFrame, MAX_COUNTER_FONT_SCALE } from '@/components/counter/counter-frame';
 import { EstimateBadge } from '@/components/estimates/estimate-card';
+import {
+  FullScreenFrame,
+  MAX_FULL_SCREEN_FONT_SCALE,
+} from '@/components/full-screen/full-screen-frame';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
-import { getCounterFontSize, type CounterItem } from '@/lib/counter-item';
 import { ESTIMATE_SIGN } from '@/lib/format/estimates';
 import { formatLabelledValue } from '@/lib/format/text';
+import { getFullScreenFontSize, type FullScreenItem } from '@/lib/full-screen-item';
 
 const KIND_COLORS = { estimate: 'violet', allergy: 'red' } as const;
 
-export function CounterCardScreen({ route }: RouteProps<'CounterCard'>): ReactNode {
+export function ValueCardScreen({ route }: RouteProps<'ValueCard'>): ReactNode {
   const { items, ...frameProps } = route.params;
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const fontSize = getCounterFontSize(items.map(getDisplayText), width - 2 * SPACING.xl);
+  const fontSize = getFullScreenFontSize(items.map(getDisplayText), width - 2 * SPACING.xl);
 
   return (
-    <CounterFrame
+    <FullScreenFrame
       {...frameProps}
       clipboardText={items.map((item) => getClipboardText(item, t)).join('\n')}
     >
@@ -31,7 +34,7 @@ export function CounterCardScreen({ route }: RouteProps<'CounterCard'>): ReactNo
             <AppText
               variant={items.length === 1 ? 'display' : 'value'}
               color={item.kind === 'allergy' ? 'red' : 'secondaryText'}
-              maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FULL_SCREEN_FONT_SCALE}
               style={styles.text}
             >
               {item.label}
@@ -48,15 +51,15 @@ export function CounterCardScreen({ route }: RouteProps<'CounterCard'>): ReactNo
           {item.kind === 'estimate' && <EstimateBadge />}
         </View>
       ))}
-    </CounterFrame>
+    </FullScreenFrame>
   );
 }
 
-function getDisplayText({ value, kind }: CounterItem): string {
+function getDisplayText({ value, kind }: FullScreenItem): string {
   return kind === 'estimate' ? `${ESTIMATE_SIGN}${value}` : value;
 }
 
-function getClipboardText({ label, value, kind }: CounterItem, t: TFunction): string {
+function getClipboardText({ label, value, kind }: FullScreenItem, t: TFunction): string {
   const text = kind === 'estimate' ? t('estimates.markedSize', { size: value }) : value;
   return label === undefined ? text : formatLabelledValue(label, text, t);
 }
