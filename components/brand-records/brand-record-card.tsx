@@ -12,6 +12,7 @@ import { SPACING } from '@/constants/theme';
 import { useCopy } from '@/hooks/use-copy';
 import { formatBrandRecord } from '@/lib/format/brand-records';
 import { formatDate } from '@/lib/format/dates';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 import { formatBrandSize } from '@/lib/format/sizes';
 import { joinCaption } from '@/lib/format/text';
 import type { BrandRecord } from '@/lib/schemas/brand-record';
@@ -32,6 +33,10 @@ export function BrandRecordCard({ record, isOnBrandScreen }: BrandRecordCardProp
 
   const { id, profileId, brand, suggestedNextSize } = record;
   const itemName = record.itemName ?? t(`common.recordTypes.${record.itemType}`);
+  const caption = joinCaption([
+    !isOnBrandScreen && itemName,
+    formatDate(record.recordDate, format, 'month'),
+  ]);
   const summary = formatBrandRecord(record, t);
   const openEditor = (): void =>
     navigation.navigate('BrandRecordEditor', { profileId, recordId: id });
@@ -52,10 +57,7 @@ export function BrandRecordCard({ record, isOnBrandScreen }: BrandRecordCardProp
               {isOnBrandScreen ? itemName : brand}
             </AppText>
             <AppText variant="caption" numberOfLines={2}>
-              {joinCaption([
-                !isOnBrandScreen && itemName,
-                formatDate(record.recordDate, format, 'month'),
-              ])}
+              {insertNoBreakSpaces(caption)}
             </AppText>
           </View>
           <View style={styles.sizes}>
@@ -64,7 +66,7 @@ export function BrandRecordCard({ record, isOnBrandScreen }: BrandRecordCardProp
             </AppText>
             {suggestedNextSize !== null && (
               <AppText variant="captionLabel" color="blue" numberOfLines={2} style={styles.size}>
-                {t('brands.nextTime', { size: suggestedNextSize })}
+                {insertNoBreakSpaces(t('brands.nextTime', { size: suggestedNextSize }))}
               </AppText>
             )}
           </View>

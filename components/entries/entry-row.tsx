@@ -11,6 +11,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import type { EntryAccessory, EntrySummary, EntryTarget } from '@/lib/entry-summary';
 import { formatEntryLabel } from '@/lib/format/entry-label';
+import { insertNoBreakSpaces } from '@/lib/format/line-breaks';
 import { useFormat } from '@/providers/format-provider';
 
 const MAX_INLINE_VALUE_LENGTH = { regular: 12, compact: 6 };
@@ -48,7 +49,7 @@ export function EntryRow({ summary, terms, onOpen, onCopy }: EntryRowProps): Rea
       <RowLayout
         appearance={appearance}
         title={<HighlightedText text={title} terms={terms} />}
-        caption={caption && <HighlightedText text={caption} terms={terms} />}
+        caption={caption && <HighlightedText text={insertNoBreakSpaces(caption)} terms={terms} />}
         numberOfLines={2}
         trailing={isStacked ? null : trailing}
       />
