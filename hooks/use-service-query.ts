@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useId } from 'react';
 
+import { shareItemsById } from '@/hooks/structural-sharing';
 import { useServices } from '@/providers/services-provider';
 import type { Page } from '@/services/database/pages';
 import type { ServiceContext } from '@/services/service-context';
@@ -78,6 +79,7 @@ export function usePagedQuery<Item>(
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    structuralSharing: shareItemsById,
     enabled: !isPaused,
     placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
   });
