@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { SPACING } from '@/constants/theme';
@@ -39,6 +39,8 @@ export function BrandFilter({
           onSelect={onSelect}
         />
       }
+      ListHeaderComponentStyle={styles.header}
+      ItemSeparatorComponent={ChipSeparator}
       initialNumToRender={5}
       windowSize={3}
       onEndReached={onEndReached}
@@ -60,7 +62,13 @@ function BrandChip({ id, label, isSelected, onSelect }: BrandChipProps): ReactNo
   return <Chip role="radio" label={label} isSelected={isSelected} onPress={() => onSelect(id)} />;
 }
 
+function ChipSeparator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  chips: { paddingHorizontal: SPACING.lg },
+  header: { marginRight: SPACING.sm },
+  separator: { width: SPACING.sm },
 });

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 
 type ListHeadingProps = { title: string; trailing?: ReactNode };
 
-/** The heading of a PagedList's items. A negative margin cancels the list's gap. */
+/** The heading of a PagedList's items. A negative margin cancels the gap below it. */
 export function ListHeading(props: ListHeadingProps): ReactNode {
   return (
     <View style={styles.heading}>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { QueryContent } from '@/components/layout/query-content';
 import { usePageStyle } from '@/components/layout/scroll-content';
@@ -15,6 +15,8 @@ type PagedListProps<Item> = Pick<
   /** The sections above the first item. They scroll with the list. */
   header?: ReactElement;
   emptyState?: ReactElement;
+  /** False for items that are the segments of one card. */
+  hasSeparators?: boolean;
 };
 
 /** A virtualised page of content that reads the next page as its end comes near. */
@@ -23,6 +25,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   header,
   emptyState,
+  hasSeparators = true,
   initialNumToRender = 5,
   contentContainerStyle,
 }: PagedListProps<Item>): ReactNode {
@@ -34,6 +37,7 @@ export function PagedList<Item extends { id: string }>({
           strictMode
           data={items}
           renderItem={({ item, index }) => renderItem(item, index)}
+          ItemSeparatorComponent={hasSeparators ? ItemSeparator : null}
           ListHeaderComponent={header}
           ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={emptyState}
@@ -44,13 +48,20 @@ export function PagedList<Item extends { id: string }>({
           onEndReachedThreshold={1}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[pageStyle, contentContainerStyle]}
+          contentContainerStyle={[pageStyle, styles.content, contentContainerStyle]}
         />
       )}
     </QueryContent>
   );
 }
 
+function ItemSeparator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
+  // When the edge of its window falls in a gap between two cells, FlatList mounts every item.
+  content: { gap: 0 },
+  separator: { height: SPACING.md },
+  header: { gap: SPACING.md, marginBottom: SPACING.md },
 });

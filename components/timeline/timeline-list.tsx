@@ -30,6 +30,7 @@ export function TimelineList({ profile, filter, onAdd }: TimelineListProps): Rea
       query={query}
       renderItem={(item) => <TimelineRow item={item} onOpen={openEntry} onCopy={copyText} />}
       emptyState={<TimelineEmptyState filter={filter} onAdd={onAdd} />}
+      hasSeparators={false}
       initialNumToRender={INITIAL_ROW_COUNT}
       contentContainerStyle={styles.content}
     />
@@ -37,5 +38,5 @@ export function TimelineList({ profile, filter, onAdd }: TimelineListProps): Rea
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingTop: SPACING.sm },
+  content: { paddingTop: SPACING.sm },
 });
