@@ -25,13 +25,14 @@ const INITIAL_LIMITS: GroupLimits = {};
 
 export function useSearch(profile: Profile, query: string): Search {
   const format = useFormat();
-  const [expansion, setExpansion] = useState({ query, limits: INITIAL_LIMITS });
-  const limits = expansion.query === query ? expansion.limits : INITIAL_LIMITS;
+  const terms = parseSearchTerms(query);
+  const [expansion, setExpansion] = useState({ termsKey: '', limits: INITIAL_LIMITS });
+  const limits = expansion.termsKey === terms.join(' ') ? expansion.limits : INITIAL_LIMITS;
 
   const buildTermFilter = useTermFilterBuilder();
   const request = {
     profileId: profile.id,
-    filters: parseSearchTerms(query).map(buildTermFilter),
+    filters: terms.map(buildTermFilter),
     limits,
   };
   const candidates = useSearchCandidates(profile);
@@ -43,9 +44,14 @@ export function useSearch(profile: Profile, query: string): Search {
     shouldKeepPreviousData: true,
   });
 
+  // It does not depend on query, so a keystroke does not render the previous results again.
   function showMore(group: SearchGroup): void {
-    const limit = getGroupLimit(matches?.limits ?? limits, group) + PAGE_SIZE;
-    setExpansion({ query, limits: { ...limits, [group]: limit } });
+    if (!matches) return;
+    const limit = getGroupLimit(matches.limits, group) + PAGE_SIZE;
+    setExpansion({
+      termsKey: matches.terms.join(' '),
+      limits: { ...matches.limits, [group]: limit },
+    });
   }
 
   return {
