@@ -44,7 +44,10 @@ declare module '@react-navigation/core' {
   interface RootNavigator extends StackNavigator {}
 }
 
-/** Every screen is pushed: iOS leaves a modal presentation unblurred in the app switcher. */
+/**
+ * Every screen is pushed: iOS leaves a modal presentation unblurred in the app switcher.
+ * With getComponent, a screen's module is evaluated when it opens, not at launch.
+ */
 export function RootStack(): ReactNode {
   return (
     <Stack.Navigator
@@ -53,35 +56,35 @@ export function RootStack(): ReactNode {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Scenario" component={ScenarioScreen} />
-      <Stack.Screen name="ScenarioManager" component={ScenarioManagerScreen} />
-      <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />
-      <Stack.Screen name="QuickStart" component={QuickStartScreen} />
-      <Stack.Screen name="SizeConverter" component={SizeConverterScreen} />
-      <Stack.Screen name="ValueCard" component={ValueCardScreen} />
-      <Stack.Screen name="PrescriptionCard" component={PrescriptionCardScreen} />
-      <Stack.Screen name="Brand" component={BrandScreen} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-      <Stack.Screen name="ProfileData" component={ProfileDataScreen} />
-      <Stack.Screen name="FieldCategory" component={FieldCategoryScreen} />
-      <Stack.Screen name="MeasurementEditor" component={MeasurementEditorScreen} />
-      <Stack.Screen name="HistoryEntryEditor" component={HistoryEntryEditorScreen} />
-      <Stack.Screen name="PrescriptionEditor" component={PrescriptionEditorScreen} />
-      <Stack.Screen name="PreferenceEditor" component={PreferenceEditorScreen} />
-      <Stack.Screen name="DetailEditor" component={DetailEditorScreen} />
-      <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
-      <Stack.Screen name="BrandRecordEditor" component={BrandRecordEditorScreen} />
-      <Stack.Screen name="StyleRecordEditor" component={StyleRecordEditorScreen} />
-      <Stack.Screen name="Profiles" component={ProfilesScreen} />
-      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} />
-      <Stack.Screen name="Share" component={ShareScreen} />
-      <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
-      <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
-      <Stack.Screen name="WidgetSettings" component={WidgetSettingsScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
-      <Stack.Screen name="Import" component={ImportScreen} />
-      <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
+      <Stack.Screen name="ScenarioManager" getComponent={() => ScenarioManagerScreen} />
+      <Stack.Screen name="ScenarioEditor" getComponent={() => ScenarioEditorScreen} />
+      <Stack.Screen name="QuickStart" getComponent={() => QuickStartScreen} />
+      <Stack.Screen name="SizeConverter" getComponent={() => SizeConverterScreen} />
+      <Stack.Screen name="ValueCard" getComponent={() => ValueCardScreen} />
+      <Stack.Screen name="PrescriptionCard" getComponent={() => PrescriptionCardScreen} />
+      <Stack.Screen name="Brand" getComponent={() => BrandScreen} />
+      <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
+      <Stack.Screen name="ProfileData" getComponent={() => ProfileDataScreen} />
+      <Stack.Screen name="FieldCategory" getComponent={() => FieldCategoryScreen} />
+      <Stack.Screen name="MeasurementEditor" getComponent={() => MeasurementEditorScreen} />
+      <Stack.Screen name="HistoryEntryEditor" getComponent={() => HistoryEntryEditorScreen} />
+      <Stack.Screen name="PrescriptionEditor" getComponent={() => PrescriptionEditorScreen} />
+      <Stack.Screen name="PreferenceEditor" getComponent={() => PreferenceEditorScreen} />
+      <Stack.Screen name="DetailEditor" getComponent={() => DetailEditorScreen} />
+      <Stack.Screen name="DocumentEditor" getComponent={() => DocumentEditorScreen} />
+      <Stack.Screen name="BrandRecordEditor" getComponent={() => BrandRecordEditorScreen} />
+      <Stack.Screen name="StyleRecordEditor" getComponent={() => StyleRecordEditorScreen} />
+      <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
+      <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
+      <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+      <Stack.Screen name="Share" getComponent={() => ShareScreen} />
+      <Stack.Screen name="TemplateEditor" getComponent={() => TemplateEditorScreen} />
+      <Stack.Screen name="UnitSettings" getComponent={() => UnitSettingsScreen} />
+      <Stack.Screen name="WidgetSettings" getComponent={() => WidgetSettingsScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+      <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+      <Stack.Screen name="DeleteAll" getComponent={() => DeleteAllScreen} />
     </Stack.Navigator>
   );
 }

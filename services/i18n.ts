@@ -1,4 +1,4 @@
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type i18n, type ResourceKey } from 'i18next';
 
 import { en } from '@/constants/locales/en';
 import { enUs } from '@/constants/locales/en-us';
@@ -18,12 +18,20 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     initAsync: false,
-    resources: {
-      en: { translation: en },
-      'en-US': { translation: enUs },
-      'zh-Hant': { translation: zhHant },
-    },
+    resources: { en: { translation: en }, [language]: { translation: getTranslation(language) } },
     interpolation: { escapeValue: false },
   });
   return instance;
+}
+
+/** A module is evaluated on first use, so launch loads no language but this one and English. */
+function getTranslation(language: Language): ResourceKey {
+  switch (language) {
+    case 'en':
+      return en;
+    case 'en-US':
+      return enUs;
+    case 'zh-Hant':
+      return zhHant;
+  }
 }
