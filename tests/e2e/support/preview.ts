@@ -16,7 +16,7 @@ export { expect };
 
 // Requests to this origin are answered from disk, so no server or port is needed.
 const PREVIEW_ORIGIN = 'http://fitfolio.localhost';
-const EXPORT_DIRECTORY = path.resolve(__dirname, '../../../dev/preview/dist');
+export const EXPORT_DIRECTORY = path.resolve(__dirname, '../../../dev/preview/dist');
 const START_TIME = '2027-01-10T10:00:00Z';
 const LONG_PRESS_DURATION_MS = 800;
 
@@ -46,7 +46,7 @@ export const test = baseTest.extend<PreviewFixtures>({
   },
 });
 
-export async function servePreview(context: BrowserContext): Promise<void> {
+async function servePreview(context: BrowserContext): Promise<void> {
   await context.route(`${PREVIEW_ORIGIN}/**`, serveExportedFile);
 }
 
