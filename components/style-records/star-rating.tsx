@@ -20,6 +20,7 @@ export function StarRating({ satisfaction, size = 15 }: StarRatingProps): ReactN
   );
   return (
     <Text
+      accessible
       role="img"
       aria-label={t('styling.rating', { satisfaction })}
       allowFontScaling={false}
