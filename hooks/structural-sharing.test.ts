@@ -10,6 +10,12 @@ test('keeps the identity of an item that moved', () => {
   expect(movedItem).toBe(STORED_ITEM);
 });
 
+test('keeps the identity of an unchanged list', () => {
+  const previous = [STORED_ITEM];
+
+  expect(shareItemsById(previous, [{ ...STORED_ITEM }])).toBe(previous);
+});
+
 test('returns the new values of an item that changed', () => {
   const next = [{ id: 'a', size: '40' }];
 

@@ -8,7 +8,11 @@ export function shareItemsById(previous: unknown, next: unknown): unknown {
   if (!isItemList(previous) || !isItemList(next)) return replaceEqualDeep(previous, next);
 
   const previousItemsById = new Map(previous.map((item) => [item.id, item]));
-  return next.map((item) => replaceEqualDeep(previousItemsById.get(item.id), item));
+  const items = next.map((item) => replaceEqualDeep(previousItemsById.get(item.id), item));
+  // Placeholder data is shared on every render, so a new array each time would loop.
+  const isUnchanged =
+    items.length === previous.length && items.every((item, index) => item === previous[index]);
+  return isUnchanged ? previous : items;
 }
 
 function isItemList(value: unknown): value is { id: unknown }[] {
