@@ -6,6 +6,7 @@ import { shareSheet } from '@/services/device/share-sheet';
 import { storedFiles } from './support/fake-file-system';
 
 jest.mock('expo-file-system', (): unknown => jest.requireActual('./support/fake-file-system'));
+jest.mock('expo-crypto', () => ({}));
 jest.mock('expo-document-picker', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native', () => ({ Share: { share: jest.fn() }, View: jest.fn() }));
