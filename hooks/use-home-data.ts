@@ -11,17 +11,26 @@ export type HomeData = { values: ProfileValues; activity: Record<string, Scenari
 
 /** The values are a query of their own, so a scenario opens on what Home has already read. */
 export function useHomeData(profileId: string): QueryState<HomeData> {
-  const values = useProfileValues(profileId);
+  // The results are destructured, so that a change of focus alone does not render Home's tiles.
+  const {
+    data: values,
+    isError: isValuesError,
+    refetch: refetchValues,
+  } = useProfileValues(profileId);
   const isFocused = useIsFocused();
   // A save in an editor does not wait for tiles that nobody can see.
-  const activity = useServiceQuery(
+  const {
+    data: activity,
+    isError: isActivityError,
+    refetch: refetchActivity,
+  } = useServiceQuery(
     ['scenarioActivity', profileId],
     async ({ db }) => getScenarioActivity(db, profileId, await listScenarios(db)),
     { isPaused: !isFocused },
   );
   return {
-    data: values.data && activity.data && { values: values.data, activity: activity.data },
-    isError: values.isError || activity.isError,
-    refetch: () => Promise.all([values.refetch(), activity.refetch()]),
+    data: values && activity && { values, activity },
+    isError: isValuesError || isActivityError,
+    refetch: () => Promise.all([refetchValues(), refetchActivity()]),
   };
 }

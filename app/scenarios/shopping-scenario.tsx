@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BrandRecordList } from '@/components/brand-records/brand-record-list';
 import { NewBrandRecordButton } from '@/components/brand-records/new-brand-record-button';
@@ -15,9 +14,10 @@ import {
   getScenarioSizeCategories,
   getScenarioStyleCategories,
 } from '@/lib/scenarios';
+import { useFormat } from '@/providers/format-provider';
 
 export function ShoppingScenario({ scenario, profile }: ScenarioViewProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const fieldKeys = getScenarioFieldKeys(scenario, profile.kind).filter(isMeasurementKey);
   const sizeCategories = getScenarioSizeCategories(scenario, profile.kind);
   const styleCategories = getScenarioStyleCategories(scenario);

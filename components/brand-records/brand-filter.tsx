@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { SPACING } from '@/constants/theme';
+import { useFormat } from '@/providers/format-provider';
 import type { Brand } from '@/services/brands';
 
 type BrandFilterProps = {
@@ -19,7 +19,7 @@ export function BrandFilter({
   onSelect,
   onEndReached,
 }: BrandFilterProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <FlatList
       horizontal

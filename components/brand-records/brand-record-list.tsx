@@ -1,5 +1,4 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BrandFilter } from '@/components/brand-records/brand-filter';
 import { BrandRecordCard } from '@/components/brand-records/brand-record-card';
@@ -11,6 +10,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { RECORD_TYPE_APPEARANCES } from '@/constants/appearance';
 import type { ItemType } from '@/constants/records';
 import { useBrandRecords, useBrands } from '@/hooks/use-brand-records';
+import { useFormat } from '@/providers/format-provider';
 
 const MIN_BRAND_COUNT_FOR_FILTER = 5;
 
@@ -22,7 +22,7 @@ export function BrandRecordList({
   itemTypes,
   children,
 }: BrandRecordListProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const [selectedBrandId, setSelectedBrandId] = useState<string | null>(null);
   const brandsQuery = useBrands({ profileId, itemTypes });
   const brands = brandsQuery.data ?? [];

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/layout/query-content';
 import { Screen } from '@/components/layout/screen';
@@ -9,6 +8,7 @@ import { useProfileValues } from '@/hooks/use-profile-entries';
 import type { ProfileValues } from '@/lib/profile-values';
 import { getScenarioTitle, type Scenario } from '@/lib/scenarios';
 import type { Profile } from '@/lib/schemas/profile';
+import { useFormat } from '@/providers/format-provider';
 
 export type ScenarioViewProps = { scenario: Scenario; profile: Profile };
 
@@ -23,7 +23,7 @@ export function ScenarioFrame({
   footer,
   children,
 }: ScenarioFrameProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const valuesQuery = useProfileValues(profile.id);
 
